@@ -1,0 +1,32 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { StatusBar } from 'expo-status-bar';
+import PropTypes from 'prop-types';
+import { useColorScheme } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+
+import { darkTheme, lightTheme } from './themes';
+import { AppThemeContext } from './useAppTheme';
+
+const PAPER_SETTINGS = {
+    icon: ({ name, size, color }) => <Ionicons name={name} size={size} color={color} aria-hidden />,
+};
+
+export function ThemeProvider({ appearance = 'system', children }) {
+    const systemColorScheme = useColorScheme();
+    const colorScheme = appearance === 'system' ? systemColorScheme : appearance;
+    const theme = colorScheme === 'dark' ? darkTheme : lightTheme;
+
+    return (
+        <AppThemeContext.Provider value={theme}>
+            <PaperProvider theme={theme.paperTheme} settings={PAPER_SETTINGS}>
+                <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+                {children}
+            </PaperProvider>
+        </AppThemeContext.Provider>
+    );
+}
+
+ThemeProvider.propTypes = {
+    appearance: PropTypes.oneOf(['system', 'light', 'dark']),
+    children: PropTypes.node.isRequired,
+};
