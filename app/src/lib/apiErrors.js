@@ -1,0 +1,7 @@
+export function isOfflineError(error) {
+    return error?.kind === 'network' || error?.kind === 'timeout';
+}
+
+export function isUnauthorizedError(error) {
+    return error?.status === 401;
+}

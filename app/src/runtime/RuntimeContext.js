@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+
+/** Holds the result of `startRuntime`. */
+export const RuntimeContext = createContext(null);

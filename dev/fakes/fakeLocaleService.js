@@ -1,0 +1,9 @@
+export function createFakeLocaleService() {
+    let regionCode = 'US';
+    return {
+        getRegionCode: () => regionCode,
+        setRegionCode(nextRegionCode) {
+            regionCode = nextRegionCode;
+        },
+    };
+}
