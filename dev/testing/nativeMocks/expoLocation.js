@@ -1,0 +1,9 @@
+const UNDETERMINED_PERMISSION = { status: 'undetermined', granted: false, canAskAgain: true };
+
+module.exports = {
+    ...jest.requireActual('expo-location'),
+    getForegroundPermissionsAsync: jest.fn(async () => UNDETERMINED_PERMISSION),
+    requestForegroundPermissionsAsync: jest.fn(async () => UNDETERMINED_PERMISSION),
+    getLastKnownPositionAsync: jest.fn(async () => null),
+    watchPositionAsync: jest.fn(async () => ({ remove: jest.fn() })),
+};
