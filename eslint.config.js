@@ -107,7 +107,7 @@ module.exports = defineConfig([
         languageOptions: { globals: globals.jest },
     },
     {
-        files: ['**/*.config.js', 'e2e/**', 'scripts/**', 'server/**'],
+        files: ['**/*.config.js', 'dev/metroConfig.js', 'e2e/**', 'scripts/**', 'server/**'],
         languageOptions: { globals: globals.node },
     },
 ]);

@@ -11,6 +11,7 @@ import { withTemporaryDirectory } from './temporaryDirectory.mjs';
 async function generateContentsByPath(outputDirectory) {
     const openApiText = execFileSync(PYTHON_PATH, ['-m', 'campus_guide.openapi'], {
         encoding: 'utf8',
+        stdio: ['ignore', 'pipe', 'inherit'],
     });
     await createClient({
         input: JSON.parse(openApiText),

@@ -1,0 +1,7 @@
+module.exports = {
+    name: 'Campus Guide',
+    slug: 'campus-guide-preview',
+    version: require('../../app/package.json').version,
+    platforms: ['web'],
+    web: { output: 'single' },
+};
