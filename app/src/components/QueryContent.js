@@ -8,27 +8,30 @@ import { Placeholder } from './Placeholder';
 import { queryPropType } from './propTypes';
 import { QueryStatusBar } from './QueryStatusBar';
 
-const PLACEHOLDERS = {
-    offline: {
-        icon: 'cloud-offline-outline',
-        title: "You're offline",
-        hint: 'Connect to the internet to load this.',
-    },
-    error: {
+function getPlaceholderProps(failure, subject) {
+    if (failure === 'offline') {
+        return {
+            icon: 'cloud-offline-outline',
+            title: "You're offline",
+            hint: `Connect to the internet to load ${subject}.`,
+        };
+    }
+    return {
         icon: 'alert-circle-outline',
         tone: 'error',
         title: 'Something went wrong',
-        hint: "We couldn't load this. Please try again.",
-    },
-};
+        hint: `We couldn't load ${subject}.`,
+    };
+}
 
 /**
  * Renders `children(data)` whenever `query` has data, even after a failed refresh. Without data it
- * renders `skeleton`, the offline placeholder or the error placeholder.
+ * renders `skeleton`, the offline placeholder or the error placeholder, which name `subject`.
  */
 export function QueryContent({
     query,
     skeleton = <ListSkeleton />,
+    subject = 'this',
     isCompact = false,
     hasStatusBar = true,
     children,
@@ -49,7 +52,7 @@ export function QueryContent({
                 isCompact={isCompact}
                 actionLabel="Retry"
                 onActionPress={() => query.refetch()}
-                {...PLACEHOLDERS[failure]}
+                {...getPlaceholderProps(failure, subject)}
             />
         );
     }
@@ -63,6 +66,7 @@ export function QueryContent({
 QueryContent.propTypes = {
     query: queryPropType.isRequired,
     skeleton: PropTypes.node,
+    subject: PropTypes.string,
     isCompact: PropTypes.bool,
     hasStatusBar: PropTypes.bool,
     children: PropTypes.func.isRequired,

@@ -3,35 +3,49 @@ import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsOnline } from '../hooks/useIsOnline';
 import { useAppTheme } from '../theme/useAppTheme';
 import { Icon } from './Icon';
 import { stylePropType } from './propTypes';
 
-/** A disk-cached image. A missing or broken `uri` shows a placeholder of the size set by `style`. */
+/**
+ * A disk-cached image. When `uri` and `fallbackUri` are missing or broken, it shows a placeholder
+ * of the size set by `style`.
+ */
 export function RemoteImage({
     uri,
+    fallbackUri,
     alt = '',
     placeholderIcon = 'image-outline',
     contentFit = 'cover',
+    onLoad,
     style,
 }) {
     const { colors } = useAppTheme();
-    // Stores the URI, not a flag, because list cells are recycled with other images.
-    const [failedUri, setFailedUri] = useState(null);
-    const hasImage = Boolean(uri) && uri !== failedUri;
+    const isOnline = useIsOnline();
+    // Failures are stored by URI, because list cells are recycled, and expire on reconnecting.
+    const [failures, setFailures] = useState([]);
+    const hasFailed = candidateUri =>
+        failures.some(failure => failure.uri === candidateUri && (failure.wasOnline || !isOnline));
+    const shownUri = [uri, fallbackUri].find(
+        candidateUri => candidateUri && !hasFailed(candidateUri),
+    );
 
     return (
         <View style={[styles.frame, { backgroundColor: colors.skeleton }, style]}>
-            {hasImage ? (
+            {shownUri ? (
                 <Image
                     testID="remote-image"
-                    source={{ uri }}
-                    recyclingKey={uri}
+                    source={{ uri: shownUri }}
+                    recyclingKey={shownUri}
                     accessible={alt !== ''}
                     accessibilityLabel={alt}
                     contentFit={contentFit}
                     cachePolicy="memory-disk"
-                    onError={() => setFailedUri(uri)}
+                    onLoad={onLoad}
+                    onError={() =>
+                        setFailures([...failures, { uri: shownUri, wasOnline: isOnline }])
+                    }
                     style={StyleSheet.absoluteFill}
                 />
             ) : (
@@ -45,9 +59,11 @@ export function RemoteImage({
 
 RemoteImage.propTypes = {
     uri: PropTypes.string,
+    fallbackUri: PropTypes.string,
     alt: PropTypes.string,
     placeholderIcon: PropTypes.string,
     contentFit: PropTypes.oneOf(['cover', 'contain']),
+    onLoad: PropTypes.func,
     style: stylePropType,
 };
 

@@ -8,15 +8,18 @@ export function getQueryFailure({ error }, isOnline) {
     return error ? 'error' : null;
 }
 
-/**
- * Merges the queries of a screen's sections into one for a shared status bar. Only queries with
- * cached data contribute an error, because the others show their own failure placeholder.
- */
-export function mergeQueries(queries) {
-    const queriesWithData = queries.filter(query => query.data !== undefined);
+export function hasQueryData(query) {
+    return query.data !== undefined;
+}
+
+/** Joins `queries` into one whose `data` is the array of their data, once all of them have some. */
+export function joinQueries(queries) {
+    const queriesWithoutData = queries.filter(query => !hasQueryData(query));
+    const isComplete = queriesWithoutData.length === 0;
     return {
-        data: queriesWithData[0]?.data,
-        error: queriesWithData.find(query => query.error)?.error ?? null,
+        data: isComplete ? queries.map(query => query.data) : undefined,
+        error:
+            (isComplete ? queries : queriesWithoutData).find(query => query.error)?.error ?? null,
         refetch: () => Promise.all(queries.map(query => query.refetch())),
     };
 }

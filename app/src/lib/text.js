@@ -13,3 +13,10 @@ export function getInitials(name) {
 export function joinDetails(details) {
     return details.filter(Boolean).join(' · ');
 }
+
+export function splitParagraphs(text) {
+    return text
+        .split(/\n\s*\n/)
+        .map(paragraph => paragraph.trim())
+        .filter(Boolean);
+}

@@ -1,0 +1,3 @@
+export const settingsRoutes = [
+    { name: 'About', path: 'about', getComponent: () => require('./AboutScreen').AboutScreen },
+];

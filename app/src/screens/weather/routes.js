@@ -1,0 +1,7 @@
+export const weatherRoutes = [
+    {
+        name: 'Weather',
+        path: 'weather',
+        getComponent: () => require('./WeatherScreen').WeatherScreen,
+    },
+];
