@@ -1,0 +1,68 @@
+"""Decodes a CSV file, and finds its separator and header row."""
+
+import csv
+import io
+import re
+import unicodedata
+from collections.abc import Iterator
+from dataclasses import dataclass
+from itertools import islice
+from pathlib import Path
+
+import charset_normalizer
+
+from campus_guide.importing.errors import InvalidImportError, check_file_size
+
+MAX_FILE_SIZE_MB = 200
+MAX_HEADER_ROW_NUMBER = 20
+SEPARATORS = ",;\t|"
+ENCODINGS = ["utf_8", "utf_16", "utf_32", "cp1252"]
+
+
+@dataclass(frozen=True)
+class CsvHeader:
+    separator: str
+    row_number: int
+    cells: list[str]
+
+
+def normalize_column_name(name: str) -> str:
+    """Make `Campus ID`, `campusId` and `campus_id` equal."""
+    return re.sub(r"[\W_]", "", name.casefold())
+
+
+def read_csv_text(path: Path) -> str:
+    check_file_size(path, MAX_FILE_SIZE_MB)
+    match = charset_normalizer.from_path(path, cp_isolation=ENCODINGS, threshold=0.9).best()
+    if match is None or "\x00" in str(match):
+        raise InvalidImportError(f"{path.name} is not a text file; save it as CSV in UTF-8")
+    return unicodedata.normalize("NFC", str(match))
+
+
+def split_rows(text: str, separator: str, *, is_strict: bool) -> Iterator[list[str]]:
+    lines = io.StringIO(text, newline=None)
+    return csv.reader(lines, delimiter=separator, skipinitialspace=True, strict=is_strict)
+
+
+def find_header(file_name: str, text: str, required_columns: list[str]) -> CsvHeader:
+    """Return the first row, under any separator, that names the most required_columns."""
+
+    def list_missing_columns(header: CsvHeader) -> list[str]:
+        names = {normalize_column_name(cell) for cell in header.cells}
+        return [name for name in required_columns if normalize_column_name(name) not in names]
+
+    candidates = [
+        CsvHeader(separator, row_number, cells)
+        for separator in SEPARATORS
+        for row_number, cells in enumerate(
+            islice(split_rows(text[:65536], separator, is_strict=False), MAX_HEADER_ROW_NUMBER), 1
+        )
+    ]
+    if not candidates:
+        raise InvalidImportError(f"{file_name} is empty")
+    header = min(candidates, key=lambda candidate: len(list_missing_columns(candidate)))
+    if missing_columns := list_missing_columns(header):
+        raise InvalidImportError(
+            f"{file_name} has no header row with the required columns: {', '.join(missing_columns)}"
+        )
+    return header
