@@ -1,0 +1,33 @@
+from pydantic import Field
+
+from campus_guide.api_model import ApiModel, RequestModel, Timestamp, Title
+from campus_guide.paging import Page
+
+
+class EventInput(RequestModel):
+    campus_id: str
+    title: Title
+    start: Timestamp
+    end: Timestamp
+    is_all_day: bool = Field(
+        default=False, description="If true, start and end are midnights on the campus."
+    )
+    location: str = Field(max_length=200)
+    building_id: str | None = None
+    description: str = Field(max_length=10_000, description="Plain text.")
+
+
+class Event(ApiModel):
+    id: str
+    campus_id: str
+    title: str
+    start: Timestamp
+    end: Timestamp = Field(description="Exclusive.")
+    is_all_day: bool
+    location: str
+    building_id: str | None
+    description: str
+
+
+class EventPage(Page[Event]):
+    pass

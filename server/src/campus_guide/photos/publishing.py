@@ -1,0 +1,13 @@
+from sqlalchemy import delete
+
+from campus_guide.database import db, upsert_record
+from campus_guide.photos.models import PhotoAlbum
+from campus_guide.photos.schemas import PhotoAlbumInput
+
+
+def publish_album(album_id: str, content: PhotoAlbumInput) -> PhotoAlbum:
+    return upsert_record(PhotoAlbum, album_id, content.model_dump(by_alias=False))
+
+
+def delete_album(album_id: str) -> None:
+    db.session.execute(delete(PhotoAlbum).filter_by(id=album_id))
