@@ -1,0 +1,48 @@
+import { useMemo, useState } from 'react';
+import { toCoordinates } from '../lib/geometry';
+import { buildCloseUpCamera } from '../lib/mapCamera';
+import { buildFollowCamera, buildGuidanceOverlay, buildPreviewOverlay } from '../lib/routeOverlay';
+import { useAppTheme } from '../theme/useAppTheme';
+
+const STEP_ZOOM = 18;
+
+/** Returns the map's camera and overlay for the route preview, or for `guidance` if it is set. */
+export function useDirectionsMap({ target, walkingRoute, guidance }) {
+    const { colors } = useAppTheme();
+    // `heldCamera` replaces the following camera after a gesture or in the overview.
+    const [heldCamera, setHeldCamera] = useState(null);
+    const [focusedStep, setFocusedStep] = useState(null);
+    const step = walkingRoute?.steps.includes(focusedStep) ? focusedStep : null;
+
+    const previewCamera = useMemo(() => {
+        if (step) {
+            return { center: toCoordinates(step), zoom: STEP_ZOOM };
+        }
+        return walkingRoute
+            ? { fitCoordinates: walkingRoute.line }
+            : target && buildCloseUpCamera(target.coordinates);
+    }, [step, walkingRoute, target]);
+    const guidanceCamera = useMemo(
+        () => guidance && (heldCamera ?? buildFollowCamera(guidance)),
+        [guidance, heldCamera],
+    );
+
+    const overlay = useMemo(() => {
+        if (guidance) {
+            return buildGuidanceOverlay(guidance, colors.map);
+        }
+        const stepCoordinates = step && toCoordinates(step);
+        return walkingRoute && buildPreviewOverlay(walkingRoute, stepCoordinates, colors.map);
+    }, [guidance, walkingRoute, step, colors]);
+
+    return {
+        camera: guidanceCamera ?? previewCamera,
+        overlay,
+        focusedStep: step,
+        isFollowing: heldCamera === null,
+        toggleStep: newStep => setFocusedStep(newStep === step ? null : newStep),
+        holdCamera: () => setHeldCamera(guidanceCamera),
+        showOverview: () => setHeldCamera({ fitCoordinates: guidance.line.coordinates }),
+        resumeFollowing: () => setHeldCamera(null),
+    };
+}

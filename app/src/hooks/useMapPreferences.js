@@ -1,0 +1,5 @@
+import { useMapPreferenceStore } from '../stores/mapPreferenceStore';
+
+export function useMapPreferences() {
+    return useMapPreferenceStore();
+}

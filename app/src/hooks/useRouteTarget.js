@@ -1,0 +1,21 @@
+import { useMemo } from 'react';
+import { toBuildingEndpoint, toParkingLotEndpoint } from '../lib/routeEndpoints';
+import { useBuilding } from './useBuilding';
+import { useParkingLots } from './useParkingLots';
+
+/** Resolves a building or parking lot id to a route endpoint; `query` is the one that loads it. */
+export function useRouteTarget({ buildingId, parkingLotId }) {
+    const buildingQuery = useBuilding(buildingId);
+    const parkingLotsQuery = useParkingLots();
+    const building = buildingQuery.data;
+    const parkingLot = parkingLotsQuery.data?.find(lot => lot.id === parkingLotId);
+
+    const endpoint = useMemo(
+        () =>
+            building
+                ? toBuildingEndpoint(building)
+                : parkingLot && toParkingLotEndpoint(parkingLot),
+        [building, parkingLot],
+    );
+    return { endpoint, query: buildingId ? buildingQuery : parkingLotsQuery };
+}

@@ -1,0 +1,7 @@
+export const buildingRoutes = [
+    {
+        name: 'Building',
+        path: 'buildings/:buildingId',
+        getComponent: () => require('./BuildingScreen').BuildingScreen,
+    },
+];

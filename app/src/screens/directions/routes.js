@@ -1,0 +1,7 @@
+export const directionsRoutes = [
+    {
+        name: 'Directions',
+        path: 'directions',
+        getComponent: () => require('./DirectionsScreen').DirectionsScreen,
+    },
+];

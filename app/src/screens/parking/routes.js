@@ -1,0 +1,7 @@
+export const parkingRoutes = [
+    {
+        name: 'Parking',
+        path: 'parking',
+        getComponent: () => require('./ParkingScreen').ParkingScreen,
+    },
+];

@@ -1,0 +1,42 @@
+import * as Location from 'expo-location';
+
+const WATCH_OPTIONS = {
+    accuracy: Location.Accuracy.BestForNavigation,
+    timeInterval: 1000,
+    distanceInterval: 0,
+    // Android would otherwise show its location settings dialog each time a watch starts.
+    mayShowUserSettingsDialog: false,
+};
+
+function toPermission({ status, canAskAgain }) {
+    return { status, canAskAgain };
+}
+
+function toFix({ coords }) {
+    return {
+        coordinates: [coords.longitude, coords.latitude],
+        accuracyM: coords.accuracy ?? Infinity,
+    };
+}
+
+/**
+ * A permission is `{ status: 'granted' | 'denied' | 'undetermined', canAskAgain }`, and a fix is
+ * `{ coordinates, accuracyM }`.
+ */
+export function createLocationService() {
+    return {
+        getPermission: async () => toPermission(await Location.getForegroundPermissionsAsync()),
+        requestPermission: async () =>
+            toPermission(await Location.requestForegroundPermissionsAsync()),
+        getCurrentFix: async () =>
+            toFix(
+                await Location.getCurrentPositionAsync({
+                    accuracy: Location.Accuracy.High,
+                    mayShowUserSettingsDialog: false,
+                }),
+            ),
+        /** Resolves to a subscription with `remove()`. Rejects without permission. */
+        watchFixes: onFix =>
+            Location.watchPositionAsync(WATCH_OPTIONS, location => onFix(toFix(location))),
+    };
+}
