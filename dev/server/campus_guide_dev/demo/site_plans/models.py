@@ -122,11 +122,7 @@ class SitePlan(PlanModel):
 
 @cache
 def read_site_plan(campus_id: str) -> SitePlan:
-    fields = tomllib.loads(
-        (DATA_DIRECTORY / f"{campus_id}.toml").read_text(encoding="utf-8")
-    )
-    with (DATA_DIRECTORY / f"{campus_id}_buildings.csv").open(
-        encoding="utf-8"
-    ) as buildings_file:
+    fields = tomllib.loads((DATA_DIRECTORY / f"{campus_id}.toml").read_text(encoding="utf-8"))
+    with (DATA_DIRECTORY / f"{campus_id}_buildings.csv").open(encoding="utf-8") as buildings_file:
         fields["buildings"] = list(csv.DictReader(buildings_file))
     return SitePlan.model_validate(fields)

@@ -115,13 +115,9 @@ def write_osm_file(plan: SitePlan, path: Path, first_id: int) -> None:
         document.add_polygon(build_footprint(neighbor), {"building": "yes"})
 
     for area in plan.areas:
-        document.add_polygon(
-            build_area_polygon(area), AREA_TAGS[area.kind] | {"name": area.name}
-        )
+        document.add_polygon(build_area_polygon(area), AREA_TAGS[area.kind] | {"name": area.name})
 
     for lot in plan.parking_lots:
-        document.add_polygon(
-            Polygon(lot.points), {"amenity": "parking", "name": lot.name}
-        )
+        document.add_polygon(Polygon(lot.points), {"amenity": "parking", "name": lot.name})
 
     document.write_file(path)

@@ -56,9 +56,7 @@ def join_line_ends(line: LineString, network: MultiLineString) -> LineString:
     return LineString(vertices)
 
 
-def build_entrance(
-    building: Building, side: Side, network: MultiLineString
-) -> Entrance:
+def build_entrance(building: Building, side: Side, network: MultiLineString) -> Entrance:
     """Put a door on the building's axis and connect it to the first way straight ahead."""
     bearing = math.radians(building.facing_deg + SIDE_BEARINGS_DEG[side])
     x, y = building.position
@@ -69,9 +67,7 @@ def build_entrance(
     door = nearest_points(axis & build_footprint(building), ray_end)[0]
     crossings = LineString([door, ray_end]) & network
     if crossings.is_empty:
-        raise ValueError(
-            f"building {building.code}: no way lies ahead of the {side} entrance"
-        )
+        raise ValueError(f"building {building.code}: no way lies ahead of the {side} entrance")
     return Entrance(
         is_main=side == "front",
         wheelchair_access=building.entrances[side],
@@ -97,9 +93,7 @@ def build_path_network(plan: SitePlan) -> PathNetwork:
     ways: list[NetworkWay] = []
     for way in plan.ways:
         earlier_lines = MultiLineString([earlier.line for earlier in ways])
-        line = join_line_ends(
-            build_rounded_line(way.points, way.radius_m), earlier_lines
-        )
+        line = join_line_ends(build_rounded_line(way.points, way.radius_m), earlier_lines)
         ways.append(NetworkWay(way.kind, way.name, line))
 
     network = MultiLineString([way.line for way in ways])

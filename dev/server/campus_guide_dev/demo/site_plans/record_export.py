@@ -9,6 +9,7 @@ from shapely.ops import polylabel
 
 from campus_guide_dev.demo.site_plans.models import Building, SitePlan
 from campus_guide_dev.demo.site_plans.shapes import build_footprint
+from campus_guide_dev.fakes.illustrations import build_illustration_url
 
 
 def write_csv_file(rows: Sequence[Mapping[str, object]], path: Path) -> None:
@@ -19,16 +20,11 @@ def write_csv_file(rows: Sequence[Mapping[str, object]], path: Path) -> None:
 
 
 def write_campuses_file(plans: list[SitePlan], path: Path) -> None:
-    rows = [
-        plan.model_dump(include={"id", "name", "lat", "lng", "timezone"})
-        for plan in plans
-    ]
+    rows = [plan.model_dump(include={"id", "name", "lat", "lng", "timezone"}) for plan in plans]
     write_csv_file(rows, path)
 
 
-def build_building_row(
-    plan: SitePlan, building: Building, image_url: str
-) -> dict[str, object]:
+def build_building_row(plan: SitePlan, building: Building) -> dict[str, object]:
     # The center of a courtyard building is outside its footprint; the label point never is.
     label_point = polylabel(build_footprint(building))
     lng, lat = plan.convert_to_lng_lat(label_point.coords[0])
@@ -41,19 +37,12 @@ def build_building_row(
         "lng": lng,
         "hours": building.hours,
         "departments": building.departments,
-        "photo_url": image_url,
+        "photo_url": build_illustration_url(building.illustration),
     }
 
 
-def write_buildings_file(
-    plans: list[SitePlan], path: Path, image_urls: Mapping[str, str]
-) -> None:
-    """Write every building; ``image_urls`` maps an illustration name to its address."""
-    rows = [
-        build_building_row(plan, building, image_urls[building.illustration])
-        for plan in plans
-        for building in plan.buildings
-    ]
+def write_buildings_file(plans: list[SitePlan], path: Path) -> None:
+    rows = [build_building_row(plan, building) for plan in plans for building in plan.buildings]
     write_csv_file(rows, path)
 
 
@@ -63,17 +52,12 @@ def write_parking_file(plan: SitePlan, path: Path) -> None:
             "type": "Feature",
             "properties": {
                 "id": f"{plan.id}-{lot.code}-lot",
-                **lot.model_dump(
-                    include={"name", "permit_types", "hours", "visitor_info"}
-                ),
+                **lot.model_dump(include={"name", "permit_types", "hours", "visitor_info"}),
             },
             "geometry": {
                 "type": "Polygon",
                 "coordinates": [
-                    [
-                        plan.convert_to_lng_lat(point)
-                        for point in [*lot.points, lot.points[0]]
-                    ]
+                    [plan.convert_to_lng_lat(point) for point in [*lot.points, lot.points[0]]]
                 ],
             },
         }

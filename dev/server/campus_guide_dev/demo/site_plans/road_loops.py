@@ -43,9 +43,7 @@ class RoadLoop:
 
 
 def trace_block_outline(loop: BusLoop, blocks: list[Polygon]) -> LineString:
-    enclosed_blocks = [
-        block for block in blocks if block.intersects(MultiPoint(loop.blocks))
-    ]
+    enclosed_blocks = [block for block in blocks if block.intersects(MultiPoint(loop.blocks))]
     return LineString(orient(Polygon(shapely.union_all(enclosed_blocks))).exterior)
 
 
@@ -59,9 +57,7 @@ def move_ring_start(ring: LineString, start: Point) -> LineString:
 def build_road_loop(plan: SitePlan, loop: BusLoop, blocks: list[Polygon]) -> RoadLoop:
     outline = trace_block_outline(loop, blocks)
     served_stops = [
-        stop
-        for stop in plan.bus_stops
-        if outline.dwithin(Point(stop.position), MAX_STOP_OFFSET_M)
+        stop for stop in plan.bus_stops if outline.dwithin(Point(stop.position), MAX_STOP_OFFSET_M)
     ]
     ring = move_ring_start(outline, Point(served_stops[0].position))
 
@@ -85,10 +81,6 @@ def build_road_loop(plan: SitePlan, loop: BusLoop, blocks: list[Polygon]) -> Roa
 
 def build_road_loops(campus_id: str) -> list[RoadLoop]:
     plan = read_site_plan(campus_id)
-    roads = [
-        way.line
-        for way in build_path_network(plan).ways
-        if way.kind in ("avenue", "road")
-    ]
+    roads = [way.line for way in build_path_network(plan).ways if way.kind in ("avenue", "road")]
     blocks = list(polygonize(shapely.union_all(roads)))
     return [build_road_loop(plan, loop, blocks) for loop in plan.bus_loops]

@@ -1,0 +1,1 @@
+"""The demo university's pictures, drawn as SVG from plain shapes and gradients."""

@@ -1,0 +1,1 @@
+"""One drawing function per illustration, grouped by subject."""
