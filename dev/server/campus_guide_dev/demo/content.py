@@ -75,5 +75,6 @@ def load_demo_content() -> None:
         publish_news_item(news_item_id, build_news_item(news_item_id, entry, current_time))
     for event_id, entry in read_entries("events.toml").items():
         publish_event(event_id, build_event(entry, current_time))
-    for album_id, entry in read_entries("albums.toml").items():
+    # The API lists the newest album first, so the first one in the file is published last.
+    for album_id, entry in reversed(read_entries("albums.toml").items()):
         publish_album(album_id, build_album(entry))
