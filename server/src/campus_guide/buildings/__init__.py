@@ -1,0 +1,1 @@
+"""Buildings from OpenStreetMap and from the university's own list."""

@@ -1,0 +1,1 @@
+"""Reads OpenStreetMap extracts into paths, footprints and the campus layer."""

@@ -1,0 +1,54 @@
+from pathlib import Path
+from typing import Any
+
+from sqlalchemy import select
+
+from campus_guide.campuses.models import Campus
+from campus_guide.campuses.queries import get_campus_for_import
+from campus_guide.database import db
+from campus_guide.importing.errors import MAX_REPORTED_PROBLEM_COUNT, InvalidImportError
+from campus_guide.importing.row_sync import ImportCounts, sync_rows
+from campus_guide.osm.geometry import find_interior_location, has_swapped_axes
+from campus_guide.parking.geojson_file import ParkingFeature, parse_feature, read_features
+from campus_guide.parking.models import ParkingLot
+from campus_guide.routing.projection import Location
+
+
+def import_parking_lots(
+    path: Path, campus_id: str, *, should_remove_missing: bool = False
+) -> ImportCounts:
+    campus = get_campus_for_import(campus_id)
+    other_lots = db.session.scalars(select(ParkingLot).where(ParkingLot.campus_id != campus_id))
+    id_owners = {lot.id: f"a lot of the campus {lot.campus_id!r}" for lot in other_lots}
+
+    rows, problems = [], []
+    for feature_number, feature in enumerate(read_features(path), start=1):
+        try:
+            lot = parse_feature(feature)
+            if lot.id in id_owners:
+                raise ValueError(f"id {lot.id!r} is already used by {id_owners[lot.id]}")
+            id_owners[lot.id] = f"feature {feature_number}"
+            rows.append(_build_row(lot, campus))
+        except ValueError as error:
+            problems.append(f"{path.name} feature {feature_number}: {error}")
+        if len(problems) == MAX_REPORTED_PROBLEM_COUNT:
+            problems.append("Later features were not checked.")
+            break
+    if problems:
+        raise InvalidImportError("\n".join(problems))
+
+    scope = ParkingLot.campus_id == campus_id
+    return sync_rows(ParkingLot, rows, removal_scope=scope if should_remove_missing else None)
+
+
+def _build_row(lot: ParkingFeature, campus: Campus) -> dict[str, Any]:
+    location = find_interior_location(lot.geometry)
+    if has_swapped_axes(location, Location(campus.lng, campus.lat)):
+        raise ValueError(f"coordinates must be [lng, lat], got [lat, lng] near {list(location)}")
+    return {
+        **lot.model_dump(exclude={"geometry"}),
+        "campus_id": campus.id,
+        "polygon": list(lot.geometry.exterior.coords),
+        "lat": location.lat,
+        "lng": location.lng,
+    }
