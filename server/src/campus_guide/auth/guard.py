@@ -1,0 +1,36 @@
+"""Identifies the person who makes the current request."""
+
+from datetime import UTC, datetime
+
+from flask import request
+
+from campus_guide.auth.tokens import find_token_owner
+from campus_guide.directory.models import Person
+from campus_guide.errors import ApiError
+
+REQUIRED_TOKEN_SECURITY = "AccessToken"
+OPTIONAL_TOKEN_SECURITY: list[str | dict[str, list[str]]] = [{}, {"AccessToken": []}]
+
+
+class UnauthorizedError(ApiError):
+    def __init__(self, message: str = "A valid access token is required") -> None:
+        super().__init__(401, "unauthorized", message, headers={"WWW-Authenticate": "Bearer"})
+
+
+def get_access_token() -> str:
+    authorization = request.authorization
+    if authorization is None or authorization.type != "bearer" or not authorization.token:
+        raise UnauthorizedError
+    return authorization.token
+
+
+def require_user() -> Person:
+    user = find_token_owner(get_access_token(), datetime.now(UTC))
+    if user is None:
+        raise UnauthorizedError
+    return user
+
+
+def get_optional_user() -> Person | None:
+    """Return None without a token. An invalid token is 401, so that the app learns of it."""
+    return require_user() if "Authorization" in request.headers else None

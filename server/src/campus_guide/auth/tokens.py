@@ -1,0 +1,55 @@
+"""Access tokens, stored as SHA-256 hashes."""
+
+import hashlib
+import secrets
+from datetime import datetime, timedelta
+
+from sqlalchemy import delete, select
+
+from campus_guide.auth.models import AuthSession
+from campus_guide.auth.schemas import SignInResult
+from campus_guide.database import db
+from campus_guide.directory.models import Person
+
+TOKEN_BYTE_COUNT = 32
+TOKEN_LIFETIME = timedelta(days=180)
+
+
+def hash_token(access_token: str) -> bytes:
+    return hashlib.sha256(access_token.encode()).digest()
+
+
+def issue_token(person: Person, current_time: datetime) -> SignInResult:
+    access_token = secrets.token_urlsafe(TOKEN_BYTE_COUNT)
+    expires_at = current_time.replace(microsecond=0) + TOKEN_LIFETIME
+    db.session.add(
+        AuthSession(token_hash=hash_token(access_token), person_id=person.id, expires_at=expires_at)
+    )
+    return SignInResult(
+        access_token=access_token, role=person.type, user_id=person.id, expires_at=expires_at
+    )
+
+
+def find_token_owner(access_token: str, current_time: datetime) -> Person | None:
+    return db.session.scalar(
+        select(Person)
+        .join(AuthSession)
+        .where(
+            AuthSession.token_hash == hash_token(access_token),
+            AuthSession.expires_at > current_time,
+            Person.is_active,
+        )
+    )
+
+
+def revoke_token(access_token: str) -> None:
+    db.session.execute(delete(AuthSession).filter_by(token_hash=hash_token(access_token)))
+
+
+def revoke_tokens_of_inactive_people() -> None:
+    inactive_ids = select(Person.id).where(~Person.is_active)
+    db.session.execute(delete(AuthSession).where(AuthSession.person_id.in_(inactive_ids)))
+
+
+def delete_expired_tokens(current_time: datetime) -> None:
+    db.session.execute(delete(AuthSession).where(AuthSession.expires_at <= current_time))
