@@ -4,7 +4,7 @@ import { useIsScreenFocused } from './useIsScreenFocused';
 import { useLocationPermission } from './useLocationPermission';
 import { useServices } from './useServices';
 
-const FIRST_FIX_TIMEOUT_MS = 15_000;
+export const FIRST_FIX_TIMEOUT_MS = 15_000;
 const SEARCHING = { fix: null, isUnavailable: false };
 const UNAVAILABLE = { fix: null, isUnavailable: true };
 

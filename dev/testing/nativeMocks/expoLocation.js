@@ -4,6 +4,6 @@ module.exports = {
     ...jest.requireActual('expo-location'),
     getForegroundPermissionsAsync: jest.fn(async () => UNDETERMINED_PERMISSION),
     requestForegroundPermissionsAsync: jest.fn(async () => UNDETERMINED_PERMISSION),
-    getLastKnownPositionAsync: jest.fn(async () => null),
+    getCurrentPositionAsync: jest.fn(() => new Promise(() => {})),
     watchPositionAsync: jest.fn(async () => ({ remove: jest.fn() })),
 };

@@ -1,14 +1,26 @@
 import PropTypes from 'prop-types';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { RoundButton } from '../../components/RoundButton';
 import { useToast } from '../../components/ToastProvider';
 import { useLocationPermission } from '../../hooks/useLocationPermission';
 import { useServices } from '../../hooks/useServices';
+import { FIRST_FIX_TIMEOUT_MS } from '../../hooks/useUserLocation';
 import { coordinatesPropType } from './mapPropTypes';
 
-/** Asks for the location permission if needed, then calls `onLocate` with the first fix. */
-export function LocateButton({ userLocation: { fix, isUnavailable, retry }, onLocate }) {
-    const { linking } = useServices();
+/** Resolves to null when the device fails or gives no fix within FIRST_FIX_TIMEOUT_MS. */
+function waitForFix(location) {
+    return new Promise(resolve => {
+        const timeoutId = setTimeout(() => resolve(null), FIRST_FIX_TIMEOUT_MS);
+        location
+            .getCurrentFix()
+            .then(resolve, () => resolve(null))
+            .finally(() => clearTimeout(timeoutId));
+    });
+}
+
+/** Asks for the location permission if needed, then calls `onLocate` with the user's position. */
+export function LocateButton({ userFix, onLocate }) {
+    const { linking, location } = useServices();
     const { requestPermission } = useLocationPermission();
     const showToast = useToast();
     const [isLocating, setIsLocating] = useState(false);
@@ -22,26 +34,15 @@ export function LocateButton({ userLocation: { fix, isUnavailable, retry }, onLo
             });
             return;
         }
-        if (isUnavailable) {
-            retry();
-        }
         setIsLocating(true);
-    }
-
-    const finishLocating = useEffectEvent(() => {
+        const fix = userFix ?? (await waitForFix(location));
         setIsLocating(false);
         if (fix) {
             onLocate(fix.coordinates);
         } else {
             showToast("Can't find your location");
         }
-    });
-    const hasResult = isLocating && (fix !== null || isUnavailable);
-    useEffect(() => {
-        if (hasResult) {
-            finishLocating();
-        }
-    }, [hasResult]);
+    }
 
     return (
         <RoundButton
@@ -56,10 +57,6 @@ export function LocateButton({ userLocation: { fix, isUnavailable, retry }, onLo
 }
 
 LocateButton.propTypes = {
-    userLocation: PropTypes.shape({
-        fix: PropTypes.shape({ coordinates: coordinatesPropType.isRequired }),
-        isUnavailable: PropTypes.bool.isRequired,
-        retry: PropTypes.func.isRequired,
-    }).isRequired,
+    userFix: PropTypes.shape({ coordinates: coordinatesPropType.isRequired }),
     onLocate: PropTypes.func.isRequired,
 };

@@ -30,7 +30,7 @@ export function MapScreen() {
     });
     const { areBusesVisible } = useMapPreferences();
     const busOverlay = useLiveBusOverlay({ campusId, isEnabled: areBusesVisible });
-    const userLocation = useUserLocation();
+    const { fix } = useUserLocation();
     const campusCamera = useCampusCamera(campusId);
     const [camera, setCamera] = useSelectionCamera(campusId, selectedItem);
     const [isSearching, setIsSearching] = useState(false);
@@ -59,7 +59,7 @@ export function MapScreen() {
                     camera={camera}
                     insets={{ top: headerHeight, bottom }}
                     overlay={busOverlay}
-                    userFix={userLocation.fix}
+                    userFix={fix}
                     parkingLots={visibleParkingLots}
                     selectedId={selectedItem?.id}
                     onBuildingPress={selectBuilding}
@@ -83,7 +83,7 @@ export function MapScreen() {
                                 />
                             )}
                             <LocateButton
-                                userLocation={userLocation}
+                                userFix={fix}
                                 onLocate={coordinates => setCamera(buildCloseUpCamera(coordinates))}
                             />
                         </MapButtonColumn>
