@@ -92,7 +92,7 @@ def _load_searchable_text(column_names: frozenset[str]) -> dict[str, str]:
     if not columns:
         return {}
     rows = db.session.execute(select(Person.id, func.concat_ws(" ", *columns)))
-    return {person_id: stored_text for person_id, stored_text in rows}
+    return dict(rows.all())
 
 
 def _deactivate_people(person_types: set[PersonType], kept_ids: list[str]) -> int:

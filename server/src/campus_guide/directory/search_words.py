@@ -6,7 +6,7 @@ from string import ascii_lowercase
 
 # Letters that have no Unicode decomposition, so removing combining marks does not fold them.
 LETTER_FOLDS = str.maketrans(
-    {"ø": "o", "ł": "l", "đ": "d", "ð": "d", "\u0131": "i", "æ": "ae", "œ": "oe", "þ": "th"}
+    {"ø": "o", "ł": "l", "đ": "d", "ð": "d", "ı": "i", "æ": "ae", "œ": "oe", "þ": "th"}
 )
 # "%" and "_" are word characters, so that a query treats them as text.
 WORD_PATTERN = re.compile(r"[\w%]+")

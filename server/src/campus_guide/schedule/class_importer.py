@@ -72,7 +72,7 @@ class _ClassRowConverter:
         self._person_ids = set(db.session.scalars(select(Person.id)))
         self._buildings = BuildingResolver()
         stored_classes = db.session.execute(select(CourseClass.id, CourseClass.term_id))
-        self._term_id_by_class_id = dict(stored_classes.tuples().all())
+        self._term_id_by_class_id = dict(stored_classes.all())
 
     def convert_row(self, row: ClassRow) -> dict[str, Any]:
         self._check_term(row)
