@@ -5,3 +5,7 @@ export function isOfflineError(error) {
 export function isUnauthorizedError(error) {
     return error?.status === 401;
 }
+
+export function isRateLimitError(error) {
+    return error?.status === 429;
+}

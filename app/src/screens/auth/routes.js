@@ -1,0 +1,3 @@
+export const authRoutes = [
+    { name: 'SignIn', path: 'sign-in', getComponent: () => require('./SignInScreen').SignInScreen },
+];
