@@ -1,6 +1,6 @@
 import pytest
 
-from campus_guide.routing.instructions import classify_turn
+from campus_guide.routing.maneuvers import classify_turn
 
 SOUTH, CENTER, NORTH, WEST, EAST = (0, -100), (0, 0), (0, 100), (-100, 0), (100, 0)
 
@@ -49,6 +49,13 @@ def test_steps_skip_short_left_and_right_pair(osm, main_path, find_route):
     osm.add_path((-6, 0), (-6, 100))
 
     assert len(find_route(SOUTH, (-6, 100)).steps) == 2
+
+
+def test_steps_join_two_close_turns(osm, main_path, find_route):
+    osm.add_path(CENTER, (-12, 0), WEST)
+    osm.add_path((-12, 0), (-12, 100))
+
+    assert list_texts(find_route(SOUTH, (-12, 100)))[1:-1] == ["Turn left, then turn right"]
 
 
 def test_steps_skip_slight_bend_that_no_branch_competes_with(osm, find_route):
@@ -105,6 +112,13 @@ def test_steps_use_building_as_landmark_on_unnamed_path(osm, main_path, find_rou
     osm.add_building(5, 5, name="Main Library")
 
     assert list_texts(find_route(SOUTH, WEST))[1] == "Turn left at Main Library"
+
+
+def test_steps_point_toward_next_landmark(osm, main_path, find_route):
+    osm.add_path(CENTER, WEST)
+    osm.add_building(-120, -10, name="Gymnasium")
+
+    assert list_texts(find_route(SOUTH, "Gymnasium"))[1] == "Turn left toward Gymnasium"
 
 
 @pytest.mark.parametrize(

@@ -32,7 +32,7 @@ def test_get_route_returns_line_and_steps(client, library_id):
         "durationS": 77,
         "line": [[-88, 42], [-88, 42], [end_lng, end_lat]],
         "steps": [
-            {"text": "Head east", "maneuver": "depart", "lineIndex": 0}
+            {"text": "Head east toward Library", "maneuver": "depart", "lineIndex": 0}
             | {"lat": 42, "lng": -88, "distanceM": 100},
             {"text": "Arrive at Library", "maneuver": "arrive", "lineIndex": 2}
             | {"lat": end_lat, "lng": end_lng, "distanceM": 0},

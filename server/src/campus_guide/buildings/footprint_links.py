@@ -20,8 +20,6 @@ def link_buildings_to_footprints() -> ImportCounts:
     Returns the counts of OpenStreetMap buildings. The result is the same whichever of the two
     imports ran first.
     """
-    # sync_rows writes past the session, so instances that it already holds may be stale.
-    db.session.expire_all()
     footprints = db.session.scalars(select(Footprint).order_by(Footprint.id)).all()
     footprint_ids = {footprint.id for footprint in footprints}
     tree = shapely.STRtree([shape(footprint.geometry) for footprint in footprints])
@@ -55,7 +53,9 @@ def _find_containing_footprint(
         for index in tree.query(shapely.Point(building.lng, building.lat), "intersects").tolist()
         if footprints[index].campus_id == building.campus_id
     ]
-    indexes.sort(key=lambda index: (not footprints[index].name, tree.geometries[index].area))
+    indexes.sort(
+        key=lambda index: (not footprints[index].name, shapely.area(tree.geometries[index]))
+    )
     return next((footprints[index] for index in indexes), None)
 
 

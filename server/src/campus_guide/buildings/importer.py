@@ -1,19 +1,18 @@
 import re
 from pathlib import Path
 
-from pydantic import field_validator
+from pydantic import Field, field_validator
 
 from campus_guide.api_model import EntityId
-from campus_guide.buildings.footprint_links import link_buildings_to_footprints
 from campus_guide.buildings.models import Building
 from campus_guide.campuses.queries import list_campuses
 from campus_guide.importing.cells import LatitudeCell, ListCell, LongitudeCell
 from campus_guide.importing.command import ImportReport
 from campus_guide.importing.csv_file import CsvFile, CsvRow
 from campus_guide.importing.row_sync import sync_rows
+from campus_guide.osm.derived_data import refresh_derived_map_data
 from campus_guide.osm.geometry import has_swapped_axes
 from campus_guide.routing.projection import Location
-from campus_guide.routing.revision import renew_map_revision
 
 HTTP_URL_PATTERN = re.compile(r"https?://[^\s/].*", re.IGNORECASE)
 
@@ -26,7 +25,7 @@ class BuildingRow(CsvRow):
     lat: LatitudeCell
     lng: LongitudeCell
     hours: str = ""
-    departments: ListCell = []
+    departments: ListCell = Field(default_factory=list)
     photo_url: str | None = None
 
     @field_validator("photo_url")
@@ -58,6 +57,5 @@ def import_buildings(path: Path, *, should_remove_missing: bool = False) -> Impo
         preserved_columns=csv_file.absent_columns,
         removal_scope=scope if should_remove_missing else None,
     )
-    osm_counts = link_buildings_to_footprints()
-    renew_map_revision()
+    osm_counts = refresh_derived_map_data()
     return {"buildings": counts, "OpenStreetMap buildings": osm_counts}

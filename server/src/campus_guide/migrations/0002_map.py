@@ -15,6 +15,7 @@ def upgrade() -> None:
         sa.Column("campus_id", sa.Text, sa.ForeignKey("campuses.id"), primary_key=True),
         sa.Column("path_data", sa.LargeBinary, nullable=False),
         sa.Column("background_features", postgresql.JSONB, nullable=False),
+        sa.Column("map_json", sa.Text, nullable=False, server_default=""),
     )
     op.create_table(
         "footprints",

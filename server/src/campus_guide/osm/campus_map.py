@@ -14,14 +14,25 @@ from campus_guide.osm.models import Footprint, OsmImport
 from campus_guide.osm.schemas import CampusMap, MapFeature, MapFeatureProperties
 
 OSM_ATTRIBUTION = "© OpenStreetMap contributors"
+EMPTY_MAP = CampusMap(type="FeatureCollection", attribution=None, features=[])
 
 
-def build_campus_map(campus_id: str) -> CampusMap:
+def get_campus_map_json(campus_id: str) -> str:
     if db.session.get(Campus, campus_id) is None:
         raise NotFoundError("campus", campus_id)
-    background = db.session.scalar(
-        select(OsmImport.background_features).where(OsmImport.campus_id == campus_id)
-    )
+    map_json = db.session.scalar(select(OsmImport.map_json).where(OsmImport.campus_id == campus_id))
+    return map_json or EMPTY_MAP.model_dump_json()
+
+
+def render_campus_maps() -> None:
+    """Store each campus's layer with the current footprints and building ids."""
+    for osm_import in db.session.scalars(select(OsmImport)).all():
+        osm_import.map_json = _build_campus_map(osm_import).model_dump_json()
+    db.session.flush()
+
+
+def _build_campus_map(osm_import: OsmImport) -> CampusMap:
+    footprints = _list_footprint_features(osm_import.campus_id)
     features = [
         MapFeature(
             type="Feature",
@@ -33,10 +44,9 @@ def build_campus_map(campus_id: str) -> CampusMap:
                 building_ids=feature.get("building_ids", []),
             ),
         )
-        for index, feature in enumerate([*(background or []), *_list_footprint_features(campus_id)])
+        for index, feature in enumerate([*osm_import.background_features, *footprints])
     ]
-    attribution = OSM_ATTRIBUTION if features else None
-    return CampusMap(type="FeatureCollection", attribution=attribution, features=features)
+    return CampusMap(type="FeatureCollection", attribution=OSM_ATTRIBUTION, features=features)
 
 
 def _list_footprint_features(campus_id: str) -> list[dict[str, Any]]:

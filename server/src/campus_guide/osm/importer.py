@@ -3,18 +3,17 @@ from pathlib import Path
 
 from shapely.geometry import mapping
 
-from campus_guide.buildings.footprint_links import link_buildings_to_footprints
 from campus_guide.campuses.queries import get_campus_for_import
 from campus_guide.importing.command import ImportReport
 from campus_guide.importing.errors import InvalidImportError
 from campus_guide.importing.row_sync import sync_rows
+from campus_guide.osm.derived_data import refresh_derived_map_data
 from campus_guide.osm.footprints import extract_footprints
 from campus_guide.osm.layer import extract_background_features, simplify_geometry
 from campus_guide.osm.models import Footprint, OsmImport
 from campus_guide.osm.paths import extract_paths
 from campus_guide.osm.reader import read_osm_file
 from campus_guide.routing.path_data import serialize_path_data
-from campus_guide.routing.revision import renew_map_revision
 
 
 def import_osm_file(path: Path, campus_id: str) -> ImportReport:
@@ -50,6 +49,5 @@ def import_osm_file(path: Path, campus_id: str) -> ImportReport:
     footprint_counts = sync_rows(
         Footprint, footprints, removal_scope=Footprint.campus_id == campus_id
     )
-    building_counts = link_buildings_to_footprints()
-    renew_map_revision()
+    building_counts = refresh_derived_map_data()
     return {"maps": map_counts, "footprints": footprint_counts, "buildings": building_counts}

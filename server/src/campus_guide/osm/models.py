@@ -17,6 +17,8 @@ class OsmImport(Base):
     path_data: Mapped[bytes]
     # A list of {kind, name, geometry}, with GeoJSON geometries.
     background_features: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
+    # The serialized CampusMap. Rendering a town's takes a second and 40 MB, so imports do it.
+    map_json: Mapped[str] = mapped_column(server_default="")
 
 
 class Footprint(Base):

@@ -6,7 +6,7 @@ import numpy as np
 import shapely
 
 from campus_guide.osm.reader import OsmExtract, Tags
-from campus_guide.osm.walking_tags import WAY_KINDS_BY_HIGHWAY
+from campus_guide.osm.walking_tags import WAY_KINDS_BY_HIGHWAY, is_crossing
 from campus_guide.routing.path_data import WayKind
 from campus_guide.routing.projection import Projection
 
@@ -36,7 +36,7 @@ class StreetIndex:
         """Return "" unless the way is a sidewalk or a crossing of exactly one named street."""
         if tags.get("footway") == "sidewalk":
             return self._find_adjacent_street_name(self._build_line(node_ids))
-        if tags.get("footway") == "crossing":
+        if is_crossing(tags):
             return self._find_crossed_street_name(self._build_line(node_ids))
         return ""
 

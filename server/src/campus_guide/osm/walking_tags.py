@@ -75,6 +75,10 @@ def is_wheelchair_barrier(node_tags: Tags) -> bool:
     )
 
 
+def is_crossing(tags: Tags) -> bool:
+    return "crossing" in (tags.get("footway"), tags.get("path"), tags.get("cycleway"))
+
+
 def is_on_ground_level(tags: Tags) -> bool:
     """Level 1 counts too, because it is the ground floor in North American numbering."""
     return not {"0", "1"}.isdisjoint(tags.get("level", "0").split(";"))
@@ -84,12 +88,10 @@ def _parse_way_kind(tags: Tags) -> WayKind | None:
     is_foot_permitted = tags.get("foot") in PERMITTED_FOOT_VALUES
     if tags.get("motorroad") == "yes" and not is_foot_permitted:
         return None
-    if "crossing" in (tags.get("footway"), tags.get("path"), tags.get("cycleway")):
-        if WAY_KINDS_BY_HIGHWAY.get(tags.get("highway", "")) == WayKind.PATH:
-            return WayKind.CROSSING
     if tags.get("man_made") == "pier" or (tags.get("highway") == "bridleway" and is_foot_permitted):
         return WayKind.PATH
-    return WAY_KINDS_BY_HIGHWAY.get(tags.get("highway", ""))
+    kind = WAY_KINDS_BY_HIGHWAY.get(tags.get("highway", ""))
+    return WayKind.CROSSING if kind == WayKind.PATH and is_crossing(tags) else kind
 
 
 def _is_access_denied(tags: Tags) -> bool:

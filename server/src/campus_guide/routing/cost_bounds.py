@@ -28,10 +28,10 @@ class CostBounds:
 
         # Each pivot is the node farthest from the pivots before it.
         pivot_costs: list[FloatArray] = []
-        nearest_pivot_costs = dijkstra(graph, directed=False, indices=0)
+        nearest_pivot_costs = dijkstra(graph, directed=False, indices=[0])[0]
         for _ in range(PIVOT_COUNT):
             pivot = int(nearest_pivot_costs.argmax())
-            pivot_costs.append(dijkstra(graph, directed=False, indices=pivot))
+            pivot_costs.append(dijkstra(graph, directed=False, indices=[pivot])[0])
             nearest_pivot_costs = np.min(pivot_costs, axis=0)
         self._pivot_costs = np.array(pivot_costs, dtype=np.float32)
 

@@ -4,19 +4,19 @@ from enum import Enum, auto
 from itertools import pairwise
 from typing import NamedTuple
 
+from campus_guide.routing.maneuvers import MIN_FULL_TURN_ANGLE, MIN_TURN_ANGLE
 from campus_guide.routing.network import PathNetwork
-from campus_guide.routing.path_data import NodeFlag, WayKind
+from campus_guide.routing.path_data import WayKind
 from campus_guide.routing.projection import calculate_turn_angle
 from campus_guide.routing.route_line import RouteLine, Section
 
-# Angles are in degrees. Below MIN_TURN_ANGLE, the route goes straight on.
-MIN_TURN_ANGLE = 25
-# Below this angle, a bend needs an instruction only when another branch competes with it.
-UNCONDITIONAL_TURN_ANGLE = 55
-# A branch competes when it is at most this much less straight than the route.
+# A slight turn needs an instruction only when another branch competes with it: one that is at
+# most this many degrees less straight.
 COMPETING_BRANCH_MARGIN = 10
-# Turns closer together than this are one maneuver, and opposite ones cancel out.
+# Turns closer together than this are one maneuver.
 MERGE_DISTANCE_M = 18
+# Closer than this, they are also one turn, so that a left and a right cancel out.
+MIN_SECOND_TURN_DISTANCE_M = 8
 # The direction before and after a maneuver is measured over this distance.
 BEARING_DISTANCE_M = 15
 # GPS cannot resolve a turn that is this close to either end of the route.
@@ -41,11 +41,13 @@ class DecisionPoint(NamedTuple):
     last_section: int
     # Degrees; a right turn is positive.
     turn_angle: float = 0
+    # Of a second turn that follows at once, as in "Turn left, then right".
+    second_turn_angle: float | None = None
 
 
 def find_decision_points(network: PathNetwork, line: RouteLine) -> list[DecisionPoint]:
     merged = _merge_close_points(line, _find_candidates(network, line))
-    measured = [point._replace(turn_angle=_measure_turn_angle(line, point)) for point in merged]
+    measured = [_measure_turn_angles(line, point) for point in merged]
     return [
         point
         for point in measured
@@ -73,7 +75,7 @@ def _find_candidates(network: PathNetwork, line: RouteLine) -> list[DecisionPoin
     max_turn_m = line.length_m - MIN_END_DISTANCE_M
     for index, (previous, section) in enumerate(pairwise(line.sections), start=1):
         kind = LEVEL_CHANGES.get(section.attributes.kind)
-        if network.node_flags[network.arc_start_nodes[section.arc]] & NodeFlag.ELEVATOR.value:
+        if network.arc_start_nodes[section.arc] in network.elevator_nodes:
             kind = DecisionKind.ELEVATOR
         if kind is not None:
             candidates.append(DecisionPoint(kind, index, index))
@@ -94,7 +96,7 @@ def _is_turn(network: PathNetwork, previous: Section, section: Section) -> bool:
         if branch.arc not in (section.arc, previous.arc ^ 1)
     ]
     return bool(branch_angles) and (
-        angle >= UNCONDITIONAL_TURN_ANGLE or min(branch_angles) <= angle + COMPETING_BRANCH_MARGIN
+        angle >= MIN_FULL_TURN_ANGLE or min(branch_angles) <= angle + COMPETING_BRANCH_MARGIN
     )
 
 
@@ -117,14 +119,19 @@ def _is_same_maneuver(line: RouteLine, previous: DecisionPoint, point: DecisionP
     return point.kind == previous.kind and gap_m < MERGE_DISTANCE_M
 
 
-def _measure_turn_angle(line: RouteLine, point: DecisionPoint) -> float:
+def _measure_turn_angles(line: RouteLine, point: DecisionPoint) -> DecisionPoint:
     start_m = line.sections[point.first_section].start_m
     is_turn = point.kind == DecisionKind.TURN
     end_m = line.sections[point.last_section].start_m if is_turn else start_m
     approach_m = max(start_m - BEARING_DISTANCE_M, get_departure_distance(line))
     if approach_m == start_m:
-        return 0
-    return calculate_turn_angle(
-        line.measure_bearing(approach_m, start_m),
-        line.measure_bearing(end_m, end_m + BEARING_DISTANCE_M),
-    )
+        return point
+    before = line.measure_bearing(approach_m, start_m)
+    after = line.measure_bearing(end_m, end_m + BEARING_DISTANCE_M)
+
+    if end_m - start_m >= MIN_SECOND_TURN_DISTANCE_M:
+        between = line.measure_bearing(start_m, end_m)
+        first, second = calculate_turn_angle(before, between), calculate_turn_angle(between, after)
+        if min(abs(first), abs(second)) >= MIN_FULL_TURN_ANGLE:
+            return point._replace(turn_angle=first, second_turn_angle=second)
+    return point._replace(turn_angle=calculate_turn_angle(before, after))

@@ -66,7 +66,7 @@ def find_building_endpoints(
         _build_entrance_endpoint(entrance, point, position)
         for entrance, point in zip(building.entrances, entrance_points, strict=True)
         if entrance.kind != EntranceKind.CLOSED
-        for position in edge_index.find_nearest(shapely.Point(point))
+        for position in edge_index.find_nearest(point)
     ]
     endpoints += [
         Endpoint(door, door.point, UNMAPPED_ENTRANCE_COST)
@@ -105,10 +105,8 @@ def _find_dead_ends(
 
 
 def _find_nearby_path_endpoints(edge_index: EdgeIndex, outline: BaseGeometry) -> list[Endpoint]:
-    nearest_distance_m = edge_index.find_nearest(outline)[0].distance_m
+    max_distance_m = edge_index.measure_distance(outline) + NEARBY_PATH_TOLERANCE_M
     return [
         Endpoint(position, position.point, GAP_COST_FACTOR * position.distance_m)
-        for position in edge_index.find_within(
-            outline, nearest_distance_m + NEARBY_PATH_TOLERANCE_M
-        )
+        for position in edge_index.find_within(outline, max_distance_m)
     ]

@@ -1,57 +1,34 @@
 """Words a route's decision points as the steps that a person would say."""
 
 from collections.abc import Mapping
-from enum import StrEnum
 from typing import NamedTuple
 
 from campus_guide.routing.decision_points import (
     BEARING_DISTANCE_M,
-    MIN_TURN_ANGLE,
     DecisionKind,
     DecisionPoint,
     find_decision_points,
     get_departure_distance,
+)
+from campus_guide.routing.maneuvers import (
+    MIN_FULL_TURN_ANGLE,
+    MIN_SHARP_TURN_ANGLE,
+    TURN_PHRASES,
+    Maneuver,
+    classify_turn,
 )
 from campus_guide.routing.network import PathNetwork
 from campus_guide.routing.path_data import WayKind
 from campus_guide.routing.projection import PlanePoint, calculate_bearing, calculate_turn_angle
 from campus_guide.routing.route_line import RouteLine, Section
 
-MAX_SLIGHT_TURN_ANGLE = 55
-MIN_SHARP_TURN_ANGLE = 130
-MIN_U_TURN_ANGLE = 165
 # A name that the route follows for less than this distance is not worth saying.
 MIN_NAMED_DISTANCE_M = 15
-COMPASS_DIRECTIONS = [
-    "north", "northeast", "east", "southeast", "south", "southwest", "west", "northwest"
-]  # fmt: skip
-
-
-class Maneuver(StrEnum):
-    DEPART = "depart"
-    STRAIGHT = "straight"
-    SLIGHT_LEFT = "slight-left"
-    SLIGHT_RIGHT = "slight-right"
-    TURN_LEFT = "turn-left"
-    TURN_RIGHT = "turn-right"
-    SHARP_LEFT = "sharp-left"
-    SHARP_RIGHT = "sharp-right"
-    U_TURN = "u-turn"
-    STAIRS = "stairs"
-    ELEVATOR = "elevator"
-    ARRIVE = "arrive"
-
-
-TURN_PHRASES = {
-    Maneuver.STRAIGHT: "Continue straight",
-    Maneuver.SLIGHT_LEFT: "Bear left",
-    Maneuver.SLIGHT_RIGHT: "Bear right",
-    Maneuver.TURN_LEFT: "Turn left",
-    Maneuver.TURN_RIGHT: "Turn right",
-    Maneuver.SHARP_LEFT: "Turn sharp left",
-    Maneuver.SHARP_RIGHT: "Turn sharp right",
-    Maneuver.U_TURN: "Turn around",
-}
+COMPASS_DIRECTIONS = (
+    *("north", "northeast", "east", "southeast"),
+    *("south", "southwest", "west", "northwest"),
+)
+STAIRS_PHRASES_BY_INCLINE = {1: "go up the stairs", -1: "go down the stairs", 0: "take the stairs"}
 
 
 class Instruction(NamedTuple):
@@ -73,44 +50,34 @@ def build_instructions(
     destination: NamedPoint | None,
 ) -> list[Instruction]:
     points = find_decision_points(network, line)
+    # Index 0 of these lists is the departure, and index i is decision point i - 1.
+    leg_starts = [0, *(point.last_section for point in points)]
     leg_ends = [*(point.first_section for point in points), len(line.sections)]
-    street_name = _find_street_name(line.sections[: leg_ends[0]])
-    instructions = [
-        Instruction(_describe_departure(line, street_name, origin_name), Maneuver.DEPART, 0)
+    legs = [line.sections[start:end] for start, end in zip(leg_starts, leg_ends, strict=True)]
+    street_names = [_find_street_name(leg) for leg in legs]
+    landmarks = [
+        origin_name,
+        *(_find_landmark(network, node_landmarks, line, point) for point in points),
+        destination.name if destination else None,
     ]
 
-    last_landmark = origin_name
-    for point, leg_end in zip(points, leg_ends[1:], strict=True):
-        section = line.sections[point.first_section]
-        # The first section starts inside an edge, away from that edge's start node.
-        node = network.arc_start_nodes[section.arc] if point.first_section else None
-        landmark = None if node is None else node_landmarks.get(node)
+    heading = _describe_heading(line, origin_name)
+    way = f" on {street_names[0]}" if street_names[0] else _describe_target(*landmarks[:2])
+    instructions = [Instruction(heading + way, Maneuver.DEPART, 0)]
+
+    for index, point in enumerate(points, start=1):
         if point.kind == DecisionKind.TURN:
             maneuver = classify_turn(point.turn_angle)
-            leg = line.sections[point.last_section : leg_end]
-            text = TURN_PHRASES[maneuver] + _describe_leg(
-                leg, street_name, landmark if landmark != last_landmark else None
-            )
-            street_name, last_landmark = _find_street_name(leg), landmark
+            landmark = _describe_landmark(*landmarks[index - 1 : index + 2])
+            street = _describe_street(*street_names[index - 1 : index + 1])
+            text = _describe_turn(line, point, street, landmark)
         else:
             maneuver, text = _describe_level_change(line, point)
-        instructions.append(Instruction(text, maneuver, section.first_index))
+        line_index = line.sections[point.first_section].first_index
+        instructions.append(Instruction(text, maneuver, line_index))
 
     arrival_text = _describe_arrival(line, destination)
     return [*instructions, Instruction(arrival_text, Maneuver.ARRIVE, len(line.points) - 1)]
-
-
-def classify_turn(turn_angle: float) -> Maneuver:
-    angle, is_right = abs(turn_angle), turn_angle > 0
-    if angle < MIN_TURN_ANGLE:
-        return Maneuver.STRAIGHT
-    if angle < MAX_SLIGHT_TURN_ANGLE:
-        return Maneuver.SLIGHT_RIGHT if is_right else Maneuver.SLIGHT_LEFT
-    if angle < MIN_SHARP_TURN_ANGLE:
-        return Maneuver.TURN_RIGHT if is_right else Maneuver.TURN_LEFT
-    if angle < MIN_U_TURN_ANGLE:
-        return Maneuver.SHARP_RIGHT if is_right else Maneuver.SHARP_LEFT
-    return Maneuver.U_TURN
 
 
 def _find_street_name(leg: list[Section]) -> str:
@@ -122,23 +89,55 @@ def _find_street_name(leg: list[Section]) -> str:
     return ""
 
 
-def _describe_departure(line: RouteLine, street_name: str, origin_name: str | None) -> str:
+def _find_landmark(
+    network: PathNetwork, node_landmarks: Mapping[int, str], line: RouteLine, point: DecisionPoint
+) -> str | None:
+    # The first section starts inside an edge, away from that edge's start node.
+    if point.first_section == 0:
+        return None
+    return node_landmarks.get(network.arc_start_nodes[line.sections[point.first_section].arc])
+
+
+def _describe_heading(line: RouteLine, origin_name: str | None) -> str:
     start_m = get_departure_distance(line)
     bearing = line.measure_bearing(start_m, start_m + BEARING_DISTANCE_M)
     direction = COMPASS_DIRECTIONS[round(bearing / 45) % len(COMPASS_DIRECTIONS)]
-    opening = f"Leave {origin_name} and head" if origin_name else "Head"
-    return f"{opening} {direction} on {street_name}" if street_name else f"{opening} {direction}"
+    return f"Leave {origin_name} and head {direction}" if origin_name else f"Head {direction}"
 
 
-def _describe_leg(leg: list[Section], previous_street_name: str, landmark: str | None) -> str:
-    """Return the words that follow the turn phrase, with a leading space, or ""."""
-    first_way = leg[0].attributes
-    if first_way.kind == WayKind.CROSSING:
-        return f" and cross {first_way.name or 'the street'}"
-    if street_name := _find_street_name(leg):
-        is_same_street = street_name == previous_street_name
-        return f" to stay on {street_name}" if is_same_street else f" onto {street_name}"
-    return f" at {landmark}" if landmark else ""
+def _describe_turn(line: RouteLine, point: DecisionPoint, street: str, landmark: str) -> str:
+    """`street` and `landmark` are phrases with a leading space, or empty."""
+    phrase = TURN_PHRASES[classify_turn(point.turn_angle)]
+    if point.second_turn_angle is None:
+        crossing = _describe_crossing(line.sections[point.last_section : point.last_section + 1])
+        return phrase + (crossing or street or landmark)
+    crossing = _describe_crossing(line.sections[point.first_section : point.last_section])
+    side = "right" if point.second_turn_angle > 0 else "left"
+    return f"{phrase}{crossing}, then turn {side}{street}"
+
+
+def _describe_crossing(sections: list[Section]) -> str:
+    for section in sections:
+        if section.attributes.kind == WayKind.CROSSING:
+            return f" and cross {section.attributes.name or 'the street'}"
+    return ""
+
+
+def _describe_street(previous_name: str, name: str) -> str:
+    if not name:
+        return ""
+    return f" to stay on {name}" if name == previous_name else f" onto {name}"
+
+
+def _describe_landmark(previous_name: str | None, name: str | None, next_name: str | None) -> str:
+    """A building that the previous step was also beside does not identify this turn."""
+    if name and name != previous_name:
+        return f" at {name}"
+    return _describe_target(name, next_name)
+
+
+def _describe_target(name: str | None, next_name: str | None) -> str:
+    return f" toward {next_name}" if next_name and next_name != name else ""
 
 
 def _describe_level_change(line: RouteLine, point: DecisionPoint) -> tuple[Maneuver, str]:
@@ -148,10 +147,7 @@ def _describe_level_change(line: RouteLine, point: DecisionPoint) -> tuple[Maneu
         stairs = line.sections[point.last_section]
         is_reversed = stairs.arc % 2 == 1
         incline_sign = stairs.attributes.incline_sign * (-1 if is_reversed else 1)
-        maneuver = Maneuver.STAIRS
-        action = {1: "go up the stairs", -1: "go down the stairs", 0: "take the stairs"}[
-            incline_sign
-        ]
+        maneuver, action = Maneuver.STAIRS, STAIRS_PHRASES_BY_INCLINE[incline_sign]
     turn = classify_turn(point.turn_angle)
     if turn == Maneuver.STRAIGHT:
         return maneuver, action.capitalize()
@@ -165,6 +161,6 @@ def _describe_arrival(line: RouteLine, destination: NamedPoint | None) -> str:
         line.measure_bearing(line.length_m - BEARING_DISTANCE_M, line.length_m),
         calculate_bearing(line.interpolate_point(line.length_m), destination.point),
     )
-    if line.sections and MAX_SLIGHT_TURN_ANGLE <= abs(angle) <= MIN_SHARP_TURN_ANGLE:
+    if line.sections and MIN_FULL_TURN_ANGLE <= abs(angle) <= MIN_SHARP_TURN_ANGLE:
         return f"Arrive at {destination.name}, on your {'right' if angle > 0 else 'left'}"
     return f"Arrive at {destination.name}"

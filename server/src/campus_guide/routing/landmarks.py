@@ -15,7 +15,7 @@ def find_node_landmarks(network: PathNetwork, buildings: Sequence[BuildingSite])
     """Return the name of the nearest building for each node that has one close by."""
     first_points = np.array(network.first_points)
     arc_start_points = np.column_stack([first_points[:-1], first_points[1:] - 1]).ravel()
-    node_points = np.empty((len(network.node_flags), 2))
+    node_points = np.empty((network.node_count, 2))
     node_points[network.arc_start_nodes] = network.points[arc_start_points]
 
     tree = shapely.STRtree(

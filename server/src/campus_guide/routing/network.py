@@ -4,6 +4,7 @@ Each edge is two directed arcs: arc `2 * edge` follows the order of the edge's p
 `2 * edge + 1` runs against it. So `arc // 2` is an arc's edge, and `arc ^ 1` is its reverse.
 """
 
+from array import array
 from typing import NamedTuple
 
 import numpy as np
@@ -11,7 +12,12 @@ import numpy as np
 from campus_guide.routing.cost_bounds import CostBounds
 from campus_guide.routing.edges import EdgeList
 from campus_guide.routing.path_data import FloatArray, NodeFlag, WayAttributes, WayKind
-from campus_guide.routing.projection import Projection, calculate_cumulative_distances
+from campus_guide.routing.projection import (
+    PlanePoint,
+    Projection,
+    calculate_cumulative_distances,
+    interpolate_polyline,
+)
 
 # A cost is a length in meters, multiplied by these factors to prefer pleasant ways.
 COST_FACTORS_BY_KIND = {
@@ -35,35 +41,44 @@ class OutgoingArc(NamedTuple):
 
 
 class PathNetwork:
-    """Values that a request reads one at a time are lists, which index faster than arrays."""
+    """Values that a request reads one at a time are in `array`s: as compact as NumPy arrays, and
+    several times faster to index.
+    """
 
     def __init__(self, edges: EdgeList) -> None:
         self.projection = Projection.at_latitude(float(edges.locations[:, 1].mean()))
         self.points = self.projection.project(edges.locations)
         # Only the difference between two points of the same edge is meaningful.
         self.point_distances_m = calculate_cumulative_distances(self.points)
-        self.first_points: list[int] = edges.first_points.tolist()
-        self.node_flags: list[int] = edges.node_flags.tolist()
+        self.first_points = array("i", edges.first_points)
+        self.node_count = len(edges.node_flags)
+        self.elevator_nodes = _find_flagged_nodes(edges, NodeFlag.ELEVATOR)
+        self.wheelchair_barrier_nodes = _find_flagged_nodes(edges, NodeFlag.WHEELCHAIR_BARRIER)
         self.edge_attributes = edges.attributes
 
         start_distances_m = self.point_distances_m[edges.first_points[:-1]]
         end_distances_m = self.point_distances_m[edges.first_points[1:] - 1]
-        self.edge_lengths_m: list[float] = (end_distances_m - start_distances_m).tolist()
-        self.arc_start_nodes: list[int] = edges.nodes.ravel().tolist()
-        self.arc_bearings = self._calculate_arc_bearings(start_distances_m, end_distances_m)
+        self.edge_lengths_m = array("d", end_distances_m - start_distances_m)
+        self.arc_start_nodes = array("i", edges.nodes.ravel())
+        self.arc_bearings = array("d", self._measure_bearings(start_distances_m, end_distances_m))
 
         edge_costs = [
             length_m * get_cost_factor(attributes)
             for length_m, attributes in zip(self.edge_lengths_m, edges.attributes, strict=True)
         ]
         self.outgoing_arcs = self._build_outgoing_arcs(edge_costs)
-        self.cost_bounds = CostBounds(edges.nodes, np.array(edge_costs), len(self.node_flags))
+        self.cost_bounds = CostBounds(edges.nodes, np.array(edge_costs), self.node_count)
 
-    def is_wheelchair_barrier(self, node: int) -> bool:
-        return bool(self.node_flags[node] & NodeFlag.WHEELCHAIR_BARRIER.value)
+    def interpolate_point(self, edge: int, offset_m: float) -> PlanePoint:
+        """Return the point at `offset_m` along `edge`."""
+        first, end = self.first_points[edge], self.first_points[edge + 1]
+        distances_m = self.point_distances_m[first:end].tolist()
+        return interpolate_polyline(
+            self.points[first:end].tolist(), distances_m, distances_m[0] + offset_m
+        )
 
     def _build_outgoing_arcs(self, edge_costs: list[float]) -> list[list[OutgoingArc]]:
-        outgoing_arcs: list[list[OutgoingArc]] = [[] for _ in self.node_flags]
+        outgoing_arcs: list[list[OutgoingArc]] = [[] for _ in range(self.node_count)]
         for arc, start_node in enumerate(self.arc_start_nodes):
             end_node = self.arc_start_nodes[arc ^ 1]
             is_step_free = self.edge_attributes[arc // 2].is_step_free
@@ -72,12 +87,12 @@ class PathNetwork:
                     arc=arc,
                     end_node=end_node,
                     cost=edge_costs[arc // 2],
-                    is_step_free=is_step_free and not self.is_wheelchair_barrier(end_node),
+                    is_step_free=is_step_free and end_node not in self.wheelchair_barrier_nodes,
                 )
             )
         return outgoing_arcs
 
-    def _calculate_arc_bearings(self, starts_m: FloatArray, ends_m: FloatArray) -> list[float]:
+    def _measure_bearings(self, starts_m: FloatArray, ends_m: FloatArray) -> FloatArray:
         """Return the bearing at which each arc leaves its start node."""
         spans_m = np.minimum(ends_m - starts_m, BEARING_DISTANCE_M)
         near_m = np.column_stack([starts_m, ends_m]).ravel()
@@ -87,8 +102,12 @@ class PathNetwork:
             - np.interp(near_m, self.point_distances_m, axis)
             for axis in self.points.T
         )
-        bearings: list[float] = np.degrees(np.arctan2(east_m, north_m)).tolist()
+        bearings: FloatArray = np.degrees(np.arctan2(east_m, north_m))
         return bearings
+
+
+def _find_flagged_nodes(edges: EdgeList, flag: NodeFlag) -> set[int]:
+    return set(np.flatnonzero(edges.node_flags & flag).tolist())
 
 
 def get_cost_factor(attributes: WayAttributes) -> float:

@@ -1,6 +1,8 @@
 """Plane geometry in meters, accurate over the few kilometers that a campus spans."""
 
 import math
+from bisect import bisect_right
+from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import NamedTuple
 
@@ -61,3 +63,17 @@ def calculate_cumulative_distances(points: FloatArray) -> FloatArray:
     distances_m = np.zeros(len(points))
     np.hypot(deltas[:, 0], deltas[:, 1]).cumsum(out=distances_m[1:])
     return distances_m
+
+
+def interpolate_polyline(
+    points: Sequence[PlanePoint], distances_m: Sequence[float], distance_m: float
+) -> PlanePoint:
+    """Return the point at `distance_m`, or the nearer end when that is beyond the polyline."""
+    index = bisect_right(distances_m, distance_m)
+    if index in (0, len(points)):
+        east, north = points[0] if index == 0 else points[-1]
+        return east, north
+    (east, north), (next_east, next_north) = points[index - 1], points[index]
+    start_m = distances_m[index - 1]
+    fraction = (distance_m - start_m) / (distances_m[index] - start_m)
+    return east + (next_east - east) * fraction, north + (next_north - north) * fraction

@@ -1,7 +1,6 @@
 """Turns a search result into a polyline whose sections are the edges that it follows."""
 
 from bisect import bisect_right
-from dataclasses import dataclass
 from typing import NamedTuple
 
 import numpy as np
@@ -12,6 +11,7 @@ from campus_guide.routing.projection import (
     PlanePoint,
     calculate_bearing,
     calculate_cumulative_distances,
+    interpolate_polyline,
 )
 from campus_guide.routing.search import NODE_TOLERANCE_M, ArcSpan, NetworkPath
 
@@ -28,35 +28,27 @@ class Section(NamedTuple):
     end_m: float
 
 
-@dataclass(frozen=True)
 class RouteLine:
-    points: FloatArray
-    # From the start of the line to each point.
-    distances_m: list[float]
-    sections: list[Section]
-
-    @property
-    def length_m(self) -> float:
-        return self.distances_m[-1]
+    def __init__(
+        self, points: FloatArray, distances_m: list[float], sections: list[Section]
+    ) -> None:
+        self.points = points
+        # From the start of the line to each point.
+        self.distances_m = distances_m
+        self.length_m = distances_m[-1]
+        self.sections = sections
+        self._point_list: list[PlanePoint] = points.tolist()
 
     def measure_bearing(self, start_m: float, end_m: float) -> float:
         """Return the bearing of the chord between two distances along the line."""
         return calculate_bearing(self.interpolate_point(start_m), self.interpolate_point(end_m))
 
     def interpolate_point(self, distance_m: float) -> PlanePoint:
-        """Clamp `distance_m` to the line."""
-        index = bisect_right(self.distances_m, max(distance_m, 0))
-        if index == len(self.distances_m):
-            east, north = self.points[-1].tolist()
-            return east, north
-        (east, north), (next_east, next_north) = self.points[index - 1 : index + 1].tolist()
-        start_m, end_m = self.distances_m[index - 1], self.distances_m[index]
-        fraction = max(distance_m - start_m, 0) / (end_m - start_m)
-        return east + (next_east - east) * fraction, north + (next_north - north) * fraction
+        return interpolate_polyline(self._point_list, self.distances_m, distance_m)
 
 
 def build_route_line(network: PathNetwork, path: NetworkPath) -> RouteLine:
-    spans = _trim_empty_spans(path.spans)
+    spans = [span for span in path.spans if span.end_m - span.start_m > NODE_TOLERANCE_M]
     point_indexes: list[int] = []
     first_indexes = []
     for span in spans:
@@ -83,10 +75,6 @@ def build_route_line(network: PathNetwork, path: NetworkPath) -> RouteLine:
         for span, first_index, last_index in zip(spans, first_indexes, last_indexes, strict=False)
     ]
     return RouteLine(points, distances_m, sections)
-
-
-def _trim_empty_spans(spans: list[ArcSpan]) -> list[ArcSpan]:
-    return [span for span in spans if span.end_m - span.start_m > NODE_TOLERANCE_M]
 
 
 def _list_point_indexes(network: PathNetwork, span: ArcSpan) -> range:

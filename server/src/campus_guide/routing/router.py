@@ -3,8 +3,6 @@
 from collections.abc import Sequence
 from typing import NamedTuple
 
-import shapely
-
 from campus_guide.errors import ApiError, NotFoundError
 from campus_guide.routing.building_site import BuildingSite
 from campus_guide.routing.edges import EdgeList, build_edge_lists
@@ -135,7 +133,7 @@ class Router:
         for region in self._regions:
             point = region.network.projection.project_point(*location)
             if region.edge_index.measure_distance_to_bounds(point) <= max_distance_m:
-                nearest = region.edge_index.find_nearest(shapely.Point(point))
+                nearest = region.edge_index.find_nearest(point)
                 if nearest[0].distance_m <= max_distance_m:
                     match, max_distance_m = (region, nearest), nearest[0].distance_m
         return match

@@ -2,7 +2,7 @@ from pydantic import Field
 
 from campus_guide.api_model import ApiModel
 from campus_guide.routing.building_site import EntranceAccessibility
-from campus_guide.routing.instructions import Maneuver
+from campus_guide.routing.maneuvers import Maneuver
 
 
 class WalkingRouteQuery(ApiModel):

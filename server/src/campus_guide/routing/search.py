@@ -109,7 +109,7 @@ def _find_connectors(
         ):
             node = network.arc_start_nodes[span.arc ^ 1]
             if is_step_free and (
-                network.is_wheelchair_barrier(node) or not _is_span_step_free(network, span)
+                node in network.wheelchair_barrier_nodes or not _is_span_step_free(network, span)
             ):
                 continue
             cost = endpoint.cost + _calculate_span_cost(network, span)

@@ -47,15 +47,32 @@ class EdgeIndex:
             max(self._south - north, 0, north - self._north),
         )
 
-    def find_nearest(self, geometry: BaseGeometry) -> list[EdgePosition]:
+    def find_nearest(self, point: PlanePoint) -> list[EdgePosition]:
         """Return several positions when edges tie, as they do at a junction."""
-        return [
-            self._locate(edge, geometry) for edge in self._tree.query_nearest(geometry).tolist()
-        ]
+        geometry = shapely.Point(point)
+        positions = []
+        for edge in self._tree.query_nearest(geometry).tolist():
+            offset_m = float(shapely.line_locate_point(self._tree.geometries[edge], geometry))
+            snapped = self._network.interpolate_point(edge, offset_m)
+            positions.append(EdgePosition(edge, offset_m, snapped, math.dist(point, snapped)))
+        return positions
+
+    def measure_distance(self, geometry: BaseGeometry) -> float:
+        _, distances_m = self._tree.query_nearest(geometry, return_distance=True)
+        return float(distances_m[0])
 
     def find_within(self, geometry: BaseGeometry, distance_m: float) -> list[EdgePosition]:
-        edges = self._tree.query(geometry, "dwithin", distance_m)
-        return [self._locate(edge, geometry) for edge in sorted(edges.tolist())]
+        """Return the position nearest to `geometry` on each edge within `distance_m` of it."""
+        edges = np.sort(self._tree.query(geometry, "dwithin", distance_m))
+        lines = self._tree.geometries[edges]
+        connectors = shapely.shortest_line(lines, geometry)
+        offsets_m = shapely.line_locate_point(lines, shapely.get_point(connectors, 0))
+        return [
+            EdgePosition(edge, offset_m, self._network.interpolate_point(edge, offset_m), gap_m)
+            for edge, offset_m, gap_m in zip(
+                edges.tolist(), offsets_m.tolist(), shapely.length(connectors).tolist(), strict=True
+            )
+        ]
 
     def find_nearest_step_free(
         self, point: PlanePoint, nearest: list[EdgePosition]
@@ -68,23 +85,12 @@ class EdgeIndex:
         step_free = [position for position in nearby if self._is_step_free_edge[position.edge]]
         return sorted(step_free, key=lambda position: position.distance_m)[:1] or nearest
 
-    def _locate(self, edge: int, geometry: BaseGeometry) -> EdgePosition:
-        line = self._tree.geometries[edge]
-        connector = shapely.shortest_line(line, geometry)
-        (east, north), geometry_point = shapely.get_coordinates(connector).tolist()
-        return EdgePosition(
-            edge=edge,
-            offset_m=float(shapely.line_locate_point(line, shapely.Point(east, north))),
-            point=(east, north),
-            distance_m=math.dist((east, north), geometry_point),
-        )
-
 
 def _mark_step_free_edges(network: PathNetwork) -> NDArray[np.bool_]:
     edge_nodes = np.array(network.arc_start_nodes).reshape(-1, 2)
     is_step_free = np.array([attributes.is_step_free for attributes in network.edge_attributes])
-    components = label_components(edge_nodes[is_step_free], len(network.node_flags))
+    components = label_components(edge_nodes[is_step_free], network.node_count)
     edge_components = components[edge_nodes[:, 0]]
     lengths_m = np.bincount(edge_components, weights=is_step_free * network.edge_lengths_m)
-    is_usable: NDArray[np.bool_] = lengths_m[edge_components] >= MIN_STEP_FREE_COMPONENT_LENGTH_M
-    return np.logical_and(is_step_free, is_usable)
+    is_long = lengths_m[edge_components] >= MIN_STEP_FREE_COMPONENT_LENGTH_M
+    return np.asarray(is_step_free & is_long)
