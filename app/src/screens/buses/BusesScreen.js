@@ -1,0 +1,62 @@
+import { CardSkeleton } from '../../components/CardSkeleton';
+import { Placeholder } from '../../components/Placeholder';
+import { QueryContent } from '../../components/QueryContent';
+import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { SectionHeader } from '../../components/SectionHeader';
+import { useCampusBusRoutes } from '../../hooks/useBusNetwork';
+import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
+import { useSelectedCampus } from '../../hooks/useSelectedCampus';
+import { useSelectedCampusId } from '../../hooks/useSelectedCampusId';
+import { NearbyStopsSection } from './NearbyStopsSection';
+import { RouteCards } from './RouteCards';
+import { StarredStopsSection } from './StarredStopsSection';
+
+const STAR_HINT = (
+    <Placeholder
+        isCompact
+        icon="star-outline"
+        title="Star the stops you use"
+        hint="Their next buses will show here and on Home."
+    />
+);
+
+export function BusesScreen() {
+    const campusId = useSelectedCampusId();
+    const campus = useSelectedCampus();
+    const { query, busRoutes } = useCampusBusRoutes(campusId);
+
+    function renderNetwork(network) {
+        if (busRoutes.length === 0) {
+            return (
+                <Placeholder
+                    icon="bus-outline"
+                    title="No bus routes here"
+                    hint="This campus has no bus service listed. Choose another campus to see its buses."
+                />
+            );
+        }
+        return (
+            <>
+                <StarredStopsSection campusId={campusId} empty={STAR_HINT} />
+                <NearbyStopsSection network={network} campusId={campusId} />
+                <SectionHeader title={campus ? `${campus.name} routes` : 'Routes'} />
+                <RouteCards busRoutes={busRoutes} />
+            </>
+        );
+    }
+
+    return (
+        <Screen title="Buses">
+            <ScreenScrollView onRefresh={useRefetchActiveQueries()}>
+                <QueryContent
+                    query={query}
+                    subject="the bus routes"
+                    skeleton={<CardSkeleton count={4} height={88} />}
+                >
+                    {renderNetwork}
+                </QueryContent>
+            </ScreenScrollView>
+        </Screen>
+    );
+}

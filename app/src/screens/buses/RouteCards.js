@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import PropTypes from 'prop-types';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { useIsLargeText } from '../../components/useIsLargeText';
+import { useVehicles } from '../../hooks/useLiveBuses';
+import { getLiveStatus } from '../../lib/busStatus';
+import { spacing } from '../../theme/tokens';
+import { busRoutePropType } from './busPropTypes';
+import { LiveStatusLine } from './LiveStatusLine';
+import { RouteBadge } from './RouteBadge';
+import { RouteThumbnail } from './RouteThumbnail';
+
+/** A card for each route, those with a bus on the road first. */
+export function RouteCards({ busRoutes }) {
+    const navigation = useNavigation();
+    const isLargeText = useIsLargeText();
+    const vehicleState = useVehicles(busRoutes);
+    const listVehicles = ({ id }) => vehicleState.vehicles?.filter(({ routeId }) => routeId === id);
+    const isRunning = busRoute => listVehicles(busRoute)?.length > 0;
+
+    function renderCard(busRoute) {
+        const vehicles = listVehicles(busRoute);
+        const status = getLiveStatus({ ...vehicleState, vehicles });
+        return (
+            <Card
+                key={busRoute.id}
+                aria-label={`${busRoute.name}, ${status.label}`}
+                onPress={() => navigation.navigate('BusRoute', { busRouteId: busRoute.id })}
+                style={styles.card}
+            >
+                <RouteBadge busRoute={busRoute} />
+                <View style={styles.text}>
+                    <AppText variant="cardTitle">{busRoute.name}</AppText>
+                    <LiveStatusLine status={status} />
+                </View>
+                {!isLargeText && (
+                    <RouteThumbnail
+                        busRoute={busRoute}
+                        vehicles={vehicles ?? []}
+                        isDelayed={status.kind === 'delayed'}
+                    />
+                )}
+            </Card>
+        );
+    }
+
+    return [...busRoutes.filter(isRunning), ...busRoutes.filter(item => !isRunning(item))].map(
+        renderCard,
+    );
+}
+
+RouteCards.propTypes = {
+    busRoutes: PropTypes.arrayOf(busRoutePropType).isRequired,
+};
+
+const styles = StyleSheet.create({
+    card: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.md,
+        paddingVertical: spacing.md,
+        paddingRight: spacing.md,
+    },
+    text: { flex: 1, gap: 2 },
+});

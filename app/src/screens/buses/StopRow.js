@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import PropTypes from 'prop-types';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import { useIsLargeText } from '../../components/useIsLargeText';
+import { useStopArrivals } from '../../hooks/useLiveBuses';
+import { formatEta, formatLaterArrivals, formatSpokenEta } from '../../lib/busArrivals';
+import { listStopRoutes } from '../../lib/busNetwork';
+import { joinDetails } from '../../lib/text';
+import { networkPropType, stopPropType } from './busPropTypes';
+import { EtaText } from './EtaText';
+import { RouteBadge } from './RouteBadge';
+
+/** A stop with its next arrivals. The badge is that of the first bus to arrive. */
+export function StopRow({ network, stop, detail, action }) {
+    const navigation = useNavigation();
+    const isLargeText = useIsLargeText();
+    const { arrivals, status } = useStopArrivals(stop.id, listStopRoutes(network, stop.id));
+    const [nextArrival] = arrivals;
+    const statusLabel = status.kind === 'live' ? null : status.label;
+    const spokenArrivals = arrivals.map(
+        ({ busRoute, etaMinutes }) => `${busRoute.name} ${formatSpokenEta(etaMinutes)}`,
+    );
+
+    const times = nextArrival && (
+        <View style={styles.times}>
+            <EtaText arrival={nextArrival} variant="cardTitle" />
+            {arrivals.length > 1 && (
+                <AppText variant="secondary">{formatLaterArrivals(arrivals)}</AppText>
+            )}
+        </View>
+    );
+
+    return (
+        <ListRow
+            leading={
+                nextArrival ? (
+                    <RouteBadge busRoute={nextArrival.busRoute} />
+                ) : (
+                    <IconTile icon="bus-outline" tone="neutral" />
+                )
+            }
+            title={stop.name}
+            subtitle={joinDetails([statusLabel ?? nextArrival.busRoute.name, detail])}
+            value={isLargeText && nextArrival ? formatEta(nextArrival.etaMinutes) : undefined}
+            trailing={isLargeText ? undefined : times}
+            action={action}
+            aria-label={[stop.name, detail, statusLabel, ...spokenArrivals]
+                .filter(Boolean)
+                .join(', ')}
+            onPress={() => navigation.navigate('BusStop', { stopId: stop.id })}
+        />
+    );
+}
+
+StopRow.propTypes = {
+    network: networkPropType.isRequired,
+    stop: stopPropType.isRequired,
+    detail: PropTypes.string,
+    action: PropTypes.element,
+};
+
+const styles = StyleSheet.create({
+    times: { alignItems: 'flex-end', maxWidth: '40%' },
+});

@@ -1,0 +1,36 @@
+import PropTypes from 'prop-types';
+
+import { useVehicles } from '../../hooks/useLiveBuses';
+import { findById } from '../../lib/busNetwork';
+import { BUS_POLL_INTERVAL_MS, isPositionStale } from '../../lib/busStatus';
+import { toCoordinates } from '../../lib/geometry';
+import { GlidingMarker } from '../map/GlidingMarker';
+import { busRoutePropType } from './busPropTypes';
+import { VehicleIcon } from './VehicleIcon';
+
+/** Polls for the vehicles itself, so that a poll does not render the map around it. */
+export function VehicleMarkers({ Marker, busRoutes }) {
+    const onlyRouteId = busRoutes.length === 1 ? busRoutes[0].id : undefined;
+    const { vehicles = [], currentTime } = useVehicles(busRoutes, onlyRouteId);
+
+    return vehicles.map(vehicle => (
+        <GlidingMarker
+            key={vehicle.id}
+            Marker={Marker}
+            coordinates={toCoordinates(vehicle)}
+            durationMs={BUS_POLL_INTERVAL_MS}
+        >
+            <VehicleIcon
+                busRoute={findById(busRoutes, vehicle.routeId)}
+                heading={vehicle.heading}
+                isStale={isPositionStale(vehicle.updatedAt, currentTime)}
+                hasLabel={!onlyRouteId}
+            />
+        </GlidingMarker>
+    ));
+}
+
+VehicleMarkers.propTypes = {
+    Marker: PropTypes.elementType.isRequired,
+    busRoutes: PropTypes.arrayOf(busRoutePropType).isRequired,
+};
