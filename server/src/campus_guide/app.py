@@ -25,7 +25,7 @@ def create_app(config: Config, services: Services) -> APIFlask:
         title="Campus Guide API",
         version=version("campus-guide"),
         docs_path=None,
-        static_folder=None,
+        static_folder=None,  # type: ignore[arg-type]
     )
     app.config.update(build_database_settings(config), MAX_CONTENT_LENGTH=MAX_BODY_BYTES)
     app.extensions.update(config=config, services=services, response_cache=ResponseCache())

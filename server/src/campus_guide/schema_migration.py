@@ -1,10 +1,14 @@
 """Applies the migrations of this package and of the job queue."""
 
+import logging
+
 from flask import Flask
 from flask_alembic import Alembic
 from sqlalchemy import text
 
 alembic = Alembic(run_mkdir=False, command_name="")
+# Flask-Alembic lowers this level, which prints a line for each of about 50 migrations.
+logging.getLogger("alembic").setLevel(logging.WARNING)
 
 
 def _is_application_object(name: str | None, _type: str, _parent_names: object) -> bool:

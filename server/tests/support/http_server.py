@@ -1,10 +1,13 @@
 """A loopback HTTP server that plays an external system."""
 
+import logging
 import threading
 from contextlib import contextmanager
 
 from werkzeug import Request
 from werkzeug.serving import make_server
+
+logging.getLogger("werkzeug").setLevel(logging.WARNING)
 
 
 @contextmanager

@@ -67,3 +67,14 @@ def get_status_code(url):
         return httpx.get(url, timeout=30).status_code
     except httpx.TransportError:
         return None
+
+
+@contextmanager
+def start_api(environment, wsgi_app="campus_guide.wsgi:app", process_count=2, **popen_options):
+    """Yield the gunicorn process and its base URL, once the API answers."""
+    address = f"127.0.0.1:{find_free_port()}"
+    arguments = ["gunicorn", "-c", "python:campus_guide.gunicorn_config", "-b", address]
+    arguments += ["--workers", str(process_count), wsgi_app]
+    with start_process(arguments, environment, **popen_options) as process:
+        wait_until(lambda: get_status_code(f"http://{address}/health"))
+        yield process, f"http://{address}"

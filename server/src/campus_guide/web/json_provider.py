@@ -11,4 +11,5 @@ class StrictJsonProvider(DefaultJSONProvider):
     sort_keys = False
 
     def loads(self, s: str | bytes, **kwargs: Any) -> Any:
-        return pydantic_core.from_json(s, allow_inf_nan=False)
+        # An empty body reads as null, which APIFlask validates as an empty object.
+        return pydantic_core.from_json(s or "null", allow_inf_nan=False)

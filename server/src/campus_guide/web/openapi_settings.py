@@ -34,7 +34,7 @@ def _flatten_schema_names(document: dict[str, Any]) -> dict[str, Any]:
     return flattened_document
 
 
-def _process_document(document: dict[str, Any]) -> dict[str, Any]:
+def _process_document(document: Any) -> dict[str, Any]:
     view_names = {
         endpoint.replace(".", "_"): view.__name__
         for endpoint, view in current_app.view_functions.items()
@@ -56,7 +56,7 @@ def configure_openapi(app: APIFlask) -> None:
         AUTO_OPERATION_ID=True,
         AUTO_404_RESPONSE=False,
         AUTO_VALIDATION_ERROR_RESPONSE=False,
-        HTTP_ERROR_SCHEMA=Error.model_json_schema(),
+        AUTO_AUTH_ERROR_RESPONSE=False,
         SECURITY_SCHEMES=SECURITY_SCHEMES,
     )
     app.spec_processor(_process_document)
