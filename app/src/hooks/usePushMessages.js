@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { ALERTS_QUERY_KEY } from '../api/alertQueries';
+import { parsePushedAlert } from '../lib/pushedAlerts';
+import { useReceivedPushStore } from '../stores/receivedPushStore';
+import { useServices } from './useServices';
+
+/** Shows each pushed alert without waiting for the server, and opens the one that is tapped. */
+export function usePushMessages() {
+    const { push } = useServices();
+    const navigation = useNavigation();
+    const queryClient = useQueryClient();
+    const addReceivedPush = useReceivedPushStore(state => state.addReceivedPush);
+
+    useEffect(
+        () =>
+            push.onMessage(({ data, isTapped }) => {
+                const alert = parsePushedAlert(data);
+                if (alert) addReceivedPush(alert);
+                queryClient.invalidateQueries({ queryKey: ALERTS_QUERY_KEY });
+                if (isTapped) navigation.navigate('Alert', { alertId: data.alertId });
+            }),
+        [push, navigation, queryClient, addReceivedPush],
+    );
+}

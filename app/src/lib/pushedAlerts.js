@@ -1,0 +1,55 @@
+import { z } from 'zod';
+
+import { MINUTE_MS } from './dateTime';
+
+// Longer than any cache between the database and the app, plus one request timeout.
+const LIST_LAG_MS = MINUTE_MS;
+
+const timestampSchema = z.iso.datetime({ offset: true });
+
+const pushDataSchema = z.object({
+    alertId: z.string(),
+    campusId: z.string().nullable().default(null),
+    severity: z.enum(['emergency', 'advisory', 'info']),
+    category: z.string(),
+    title: z.string(),
+    body: z.string(),
+    status: z.enum(['active', 'cancelled']),
+    issuedAt: timestampSchema,
+    updatedAt: timestampSchema,
+    expiresAt: timestampSchema.nullable().default(null),
+});
+
+/** Builds an alert from a notification's data, or returns null when the data is invalid. */
+export function parsePushedAlert(data) {
+    const result = pushDataSchema.safeParse(data);
+    if (!result.success) return null;
+    const { alertId, body, ...fields } = result.data;
+    // The text of an all-clear is the cancellation message, not the alert's own body.
+    return fields.status === 'cancelled'
+        ? { ...fields, id: alertId, body: '', cancellationMessage: body }
+        : { ...fields, id: alertId, body, cancellationMessage: null };
+}
+
+/** Keeps the latest version of each alert. For equal versions, the earlier element wins. */
+export function selectLatestVersions(alerts) {
+    const alertsById = new Map();
+    for (const alert of alerts) {
+        const knownAlert = alertsById.get(alert.id);
+        if (!knownAlert || Date.parse(alert.updatedAt) > Date.parse(knownAlert.updatedAt)) {
+            alertsById.set(alert.id, alert);
+        }
+    }
+    return [...alertsById.values()];
+}
+
+/**
+ * Adds the alerts of receivedPushes that listedAlerts may not reflect yet. A list fetched well
+ * after a push overrules it. listFetchedAt and receivedAt are in ms on the device's clock.
+ */
+export function mergePushedAlerts(listedAlerts, listFetchedAt, receivedPushes) {
+    const pushedAlerts = receivedPushes
+        .filter(({ receivedAt }) => listFetchedAt < receivedAt + LIST_LAG_MS)
+        .map(({ alert }) => alert);
+    return selectLatestVersions([...listedAlerts, ...pushedAlerts]);
+}

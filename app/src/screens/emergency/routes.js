@@ -1,0 +1,7 @@
+export const emergencyRoutes = [
+    {
+        name: 'Emergency',
+        path: 'emergency',
+        getComponent: () => require('./EmergencyScreen').EmergencyScreen,
+    },
+];

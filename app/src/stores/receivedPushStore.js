@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+import { zAlert } from '../api/generated/schemas';
+import { createPersistedStore } from './createPersistedStore';
+import { zStoredList } from './storedList';
+
+const MAX_RECEIVED_PUSH_COUNT = 20;
+
+/** Alerts as their notifications described them, for when the server cannot be reached. */
+export const useReceivedPushStore = createPersistedStore({
+    name: 'receivedPushes',
+    version: 1,
+    schema: z.object({
+        receivedPushes: zStoredList(z.object({ alert: zAlert, receivedAt: z.number() })),
+    }),
+    createActions: set => ({
+        addReceivedPush: alert =>
+            set(state => ({
+                receivedPushes: [{ alert, receivedAt: Date.now() }, ...state.receivedPushes].slice(
+                    0,
+                    MAX_RECEIVED_PUSH_COUNT,
+                ),
+            })),
+    }),
+});
