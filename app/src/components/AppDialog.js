@@ -1,11 +1,12 @@
 import PropTypes from 'prop-types';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Dialog } from 'react-native-paper';
 
 import { radii, spacing } from '../theme/tokens';
 import { useAppTheme } from '../theme/useAppTheme';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { ModalPortal } from './ModalPortal';
 
 export function AppDialog({
     isVisible,
@@ -24,7 +25,7 @@ export function AppDialog({
     }
 
     return (
-        <Portal>
+        <ModalPortal>
             <KeyboardAvoidingView behavior="padding" style={styles.fill}>
                 <View style={styles.fill}>
                     <Dialog
@@ -65,7 +66,7 @@ export function AppDialog({
                     </Dialog>
                 </View>
             </KeyboardAvoidingView>
-        </Portal>
+        </ModalPortal>
     );
 }
 

@@ -22,6 +22,7 @@ export function ListRow({
     onPress,
     hasChevron = Boolean(onPress) && !trailing && !action,
     isFlush = false,
+    disabled,
     ...containerProps
 }) {
     const isLargeText = useIsLargeText();
@@ -34,10 +35,17 @@ export function ListRow({
 
     return (
         <View style={[styles.row, !isFlush && styles.inset]}>
-            <Container onPress={onPress} style={styles.content} {...containerProps}>
+            <Container
+                onPress={onPress}
+                disabled={disabled}
+                style={styles.content}
+                {...containerProps}
+            >
                 {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
                 <View style={styles.text}>
-                    <AppText variant="rowTitle">{title}</AppText>
+                    <AppText variant="rowTitle" color={disabled ? 'textSecondary' : 'text'}>
+                        {title}
+                    </AppText>
                     {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
                     {isLargeText && valueText}
                 </View>
@@ -62,6 +70,7 @@ ListRow.propTypes = {
     onPress: PropTypes.func,
     hasChevron: PropTypes.bool,
     isFlush: PropTypes.bool,
+    disabled: PropTypes.bool,
 };
 
 const styles = StyleSheet.create({

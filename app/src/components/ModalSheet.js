@@ -2,12 +2,12 @@ import { NavigationContext } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useContext } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { spacing } from '../theme/tokens';
 import { useAppTheme } from '../theme/useAppTheme';
 import { AppText } from './AppText';
+import { ModalPortal } from './ModalPortal';
 import { RoundButton } from './RoundButton';
 import { SheetFrame } from './SheetFrame';
 import { useAndroidBack } from './useAndroidBack';
@@ -24,7 +24,7 @@ export function ModalSheet({ isVisible, onClose, title, children }) {
     }
 
     return (
-        <Portal>
+        <ModalPortal>
             <Animated.View
                 role="dialog"
                 aria-modal
@@ -52,7 +52,7 @@ export function ModalSheet({ isVisible, onClose, title, children }) {
                     </NavigationContext.Provider>
                 </SheetFrame>
             </Animated.View>
-        </Portal>
+        </ModalPortal>
     );
 }
 

@@ -1,9 +1,10 @@
 import PropTypes from 'prop-types';
 import { createContext, useCallback, useContext, useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import { Portal, Snackbar } from 'react-native-paper';
+import { Snackbar } from 'react-native-paper';
 
 import { radii, spacing, TAB_BAR_HEIGHT, typography } from '../theme/tokens';
+import { ModalHost } from './ModalPortal';
 
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;
@@ -28,10 +29,10 @@ export function ToastProvider({ children }) {
         AccessibilityInfo.announceForAccessibility(message);
     }, []);
 
-    // Sheets and dialogs render into this Portal.Host, which keeps the toast above them.
+    // Sheets and dialogs render into this ModalHost, which keeps the toast above them.
     return (
         <ToastContext.Provider value={showToast}>
-            <Portal.Host>{children}</Portal.Host>
+            <ModalHost>{children}</ModalHost>
             {toast && (
                 <Snackbar
                     key={toast.id}

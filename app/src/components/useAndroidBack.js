@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 /** Calls `onBack` in place of the default action of Android's back button, unless it is undefined. */
 export function useAndroidBack(onBack) {
     useEffect(() => {
-        if (!onBack) {
+        if (!onBack || Platform.OS !== 'android') {
             return undefined;
         }
         const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

@@ -111,7 +111,7 @@ export const darkColors = {
     shimmerGradient: ['#FFFFFF00', '#FFFFFF14', '#FFFFFF00'],
     scrim: 'rgba(0, 0, 0, 0.65)',
     shadow: 'rgba(0, 0, 0, 0.5)',
-    tabBar: 'rgba(30, 30, 30, 0.92)',
+    tabBar: 'rgba(42, 42, 42, 0.92)',
     categories: [
         { tint: '#1B2F4D', text: '#9CC3FF' },
         { tint: '#43301A', text: '#FFC680' },

@@ -18,11 +18,8 @@ export function EventRow({ event, timeZone, currentTime, context }) {
     const { colors } = useAppTheme();
     const hasReminder = useReminder(event.id) !== undefined;
     const [time, period] = getEventTimeLines(event, timeZone, currentTime);
-    const subtitle = joinDetails([
-        context,
-        event.location,
-        formatEventContinuation(event, timeZone),
-    ]);
+    const timing = joinDetails([context, formatEventContinuation(event, timeZone)]);
+    const subtitle = [timing, event.location].filter(Boolean).join('\n');
 
     return (
         <ListRow

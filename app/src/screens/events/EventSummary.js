@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { AccentFill } from '../../components/AccentFill';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Paragraphs } from '../../components/Paragraphs';
 import { RowGroup } from '../../components/RowGroup';
@@ -13,34 +13,40 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { findCampus, getCampusTimeZone } from '../../lib/campuses';
 import { describeEventSchedule, formatEventStatus } from '../../lib/events';
 import { radii, spacing } from '../../theme/tokens';
+import { useAppTheme } from '../../theme/useAppTheme';
 import { eventPropType } from './eventPropType';
 import { ReminderControls } from './ReminderControls';
 
 export function EventSummary({ event }) {
     const navigation = useNavigation();
+    const { colors } = useAppTheme();
     const currentTime = useCurrentTime();
     const { data: campuses } = useCampuses();
     const timeZone = getCampusTimeZone(campuses, event.campusId);
+    const campusName = findCampus(campuses, event.campusId)?.name;
+    const locationTitle = event.location || campusName;
     const { dates, times } = describeEventSchedule(event, timeZone);
 
     return (
         <>
-            <View style={styles.banner}>
-                <AccentFill />
-                <AppText variant="label" color="onAccent">
+            <View style={[styles.banner, { backgroundColor: colors.accentTint }]}>
+                <Icon name="ticket" size={28} color="accentText" style={styles.bannerIcon} />
+                <AppText variant="label" color="accentText">
                     {formatEventStatus(event, timeZone, currentTime)}
                 </AppText>
-                <AppText role="heading" variant="title" color="onAccent" selectable>
+                <AppText role="heading" variant="title" selectable>
                     {event.title}
                 </AppText>
             </View>
             <RowGroup>
                 <ListRow icon="calendar-outline" title={dates} subtitle={times} />
-                <ListRow
-                    icon="location-outline"
-                    title={event.location}
-                    subtitle={findCampus(campuses, event.campusId)?.name}
-                />
+                {locationTitle && (
+                    <ListRow
+                        icon="location-outline"
+                        title={locationTitle}
+                        subtitle={event.location && campusName}
+                    />
+                )}
             </RowGroup>
             <ReminderControls event={event} currentTime={currentTime} />
             {event.buildingId && (
@@ -64,12 +70,6 @@ EventSummary.propTypes = {
 };
 
 const styles = StyleSheet.create({
-    banner: {
-        justifyContent: 'flex-end',
-        gap: spacing.xs,
-        minHeight: 132,
-        padding: spacing.lg,
-        borderRadius: radii.card,
-        overflow: 'hidden',
-    },
+    banner: { gap: spacing.xs, padding: spacing.lg, borderRadius: radii.card },
+    bannerIcon: { marginBottom: spacing.md },
 });

@@ -40,7 +40,7 @@ export function HomeHeader() {
                 </View>
                 {isSingleRow && campusChip}
                 <RoundButton
-                    icon="shield"
+                    icon="shield-outline"
                     tone="error"
                     aria-label="Emergency help"
                     onPress={() => navigation.navigate('Emergency')}

@@ -1,0 +1,57 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { renderScreen } from '../../../../dev/testing/renderScreen';
+import { Button } from '../Button';
+import { SearchField } from '../SearchField';
+import { SwitchRow } from '../SwitchRow';
+import { TextField } from '../TextField';
+import { useToast } from '../ToastProvider';
+
+function SaveButton() {
+    const showToast = useToast();
+    return <Button label="Save" onPress={() => showToast('Saved')} />;
+}
+
+test('Button ignores presses while isLoading', async () => {
+    const onPress = jest.fn();
+    await renderScreen(<Button label="Send" isLoading onPress={onPress} />);
+    fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+
+    expect(onPress).not.toHaveBeenCalled();
+});
+
+test('SwitchRow toggles when its title is pressed', async () => {
+    const onValueChange = jest.fn();
+    await renderScreen(<SwitchRow title="Weather" value={false} onValueChange={onValueChange} />);
+    fireEvent.press(screen.getByText('Weather'));
+
+    expect(onValueChange).toHaveBeenCalledWith(true);
+});
+
+test('SearchField empties its value when Clear is pressed', async () => {
+    const onChangeText = jest.fn();
+    await renderScreen(
+        <SearchField placeholder="Search" value="lib" onChangeText={onChangeText} />,
+    );
+    fireEvent.press(screen.getByRole('button', { name: 'Clear search' }));
+
+    expect(onChangeText).toHaveBeenCalledWith('');
+});
+
+test('TextField announces errorMessage to screen readers', async () => {
+    await renderScreen(<TextField label="Email" value="" errorMessage="Enter your email" />);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter your email');
+});
+
+test('a toast disappears after its duration', async () => {
+    jest.useFakeTimers();
+    await renderScreen(SaveButton);
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    expect(screen.getByText('Saved')).toBeOnTheScreen();
+
+    await act(() => jest.advanceTimersByTimeAsync(5000));
+
+    expect(screen.queryByText('Saved')).toBeNull();
+});
