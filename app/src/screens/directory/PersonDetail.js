@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { ListRow } from '../../components/ListRow';
+import { RoundButton } from '../../components/RoundButton';
+import { RowGroup } from '../../components/RowGroup';
+import { useContactActions } from '../../hooks/useContactActions';
+import { formatRoom } from '../../lib/classSessionText';
+import { spacing } from '../../theme/tokens';
+import { PersonHeader } from './PersonHeader';
+import { personPropType, savedContactPropType } from './propTypes';
+import { SaveContactButton } from './SaveContactButton';
+import { SavedContactSection } from './SavedContactSection';
+
+/** Returns the contact methods that `person` has. An office without a building has no `onPress`. */
+function useContactMethods(person) {
+    const navigation = useNavigation();
+    const { callPhone, sendEmail } = useContactActions();
+    const { phone, email, officeBuildingId: buildingId } = person;
+
+    return [
+        { label: 'Call', icon: 'call-outline', value: phone, onPress: () => callPhone(phone) },
+        { label: 'Email', icon: 'mail-outline', value: email, onPress: () => sendEmail(email) },
+        {
+            label: 'Office',
+            icon: 'location-outline',
+            value: formatRoom(person.officeBuildingName, person.officeRoom),
+            onPress: buildingId ? () => navigation.navigate('Building', { buildingId }) : undefined,
+        },
+    ].filter(method => method.value);
+}
+
+export function PersonDetail({ person, savedContact }) {
+    const contactMethods = useContactMethods(person);
+
+    return (
+        <>
+            <PersonHeader person={person} />
+            <View style={styles.actions}>
+                {contactMethods
+                    .filter(method => method.onPress)
+                    .map(({ label, icon, onPress }) => (
+                        <RoundButton
+                            key={label}
+                            icon={icon}
+                            tone="accent"
+                            caption={label}
+                            aria-label={label}
+                            onPress={onPress}
+                        />
+                    ))}
+                <SaveContactButton person={person} savedContact={savedContact} />
+            </View>
+            <RowGroup>
+                {contactMethods.map(({ label, icon, value, onPress }) => (
+                    <ListRow
+                        key={label}
+                        icon={icon}
+                        title={label}
+                        subtitle={value}
+                        onPress={onPress}
+                    />
+                ))}
+            </RowGroup>
+            {savedContact && <SavedContactSection savedContact={savedContact} />}
+        </>
+    );
+}
+
+PersonDetail.propTypes = {
+    person: personPropType.isRequired,
+    savedContact: savedContactPropType,
+};
+
+const styles = StyleSheet.create({
+    actions: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'center',
+        gap: spacing.sm,
+        marginVertical: spacing.sm,
+    },
+});

@@ -1,0 +1,12 @@
+export const directoryRoutes = [
+    {
+        name: 'Directory',
+        path: 'directory',
+        getComponent: () => require('./DirectoryScreen').DirectoryScreen,
+    },
+    {
+        name: 'Person',
+        path: 'people/:personId',
+        getComponent: () => require('./PersonScreen').PersonScreen,
+    },
+];
