@@ -1,0 +1,59 @@
+import PropTypes from 'prop-types';
+import { StyleSheet, View } from 'react-native';
+
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
+import { SectionHeader } from '../../components/SectionHeader';
+import { hasFixedTime } from '../../lib/classMeetings';
+import {
+    formatClassLocation,
+    formatCourseSection,
+    formatMeetingPattern,
+} from '../../lib/classSessionText';
+import { useAppTheme } from '../../theme/useAppTheme';
+import { getCourseColors } from './courseColors';
+import { classSessionPropType } from './propTypes';
+
+function buildSubtitle(classSession) {
+    const meetingLines = hasFixedTime(classSession)
+        ? [formatMeetingPattern(classSession), formatClassLocation(classSession)]
+        : [];
+    return [formatCourseSection(classSession), ...meetingLines].join('\n');
+}
+
+export function ClassSessionList({ title, classSessions, onPress }) {
+    const { colors } = useAppTheme();
+    if (classSessions.length === 0) {
+        return null;
+    }
+
+    return (
+        <>
+            <SectionHeader title={title} />
+            <RowGroup>
+                {classSessions.map(classSession => {
+                    const backgroundColor = getCourseColors(colors, { classSession }).text;
+                    return (
+                        <ListRow
+                            key={classSession.id}
+                            title={classSession.title}
+                            subtitle={buildSubtitle(classSession)}
+                            leading={<View style={[styles.bar, { backgroundColor }]} />}
+                            onPress={() => onPress(classSession)}
+                        />
+                    );
+                })}
+            </RowGroup>
+        </>
+    );
+}
+
+ClassSessionList.propTypes = {
+    title: PropTypes.string.isRequired,
+    classSessions: PropTypes.arrayOf(classSessionPropType).isRequired,
+    onPress: PropTypes.func.isRequired,
+};
+
+const styles = StyleSheet.create({
+    bar: { alignSelf: 'stretch', width: 3, borderRadius: 2 },
+});

@@ -1,0 +1,7 @@
+export const scheduleRoutes = [
+    {
+        name: 'Schedule',
+        path: 'schedule',
+        getComponent: () => require('./ScheduleScreen').ScheduleScreen,
+    },
+];
