@@ -41,11 +41,19 @@ def test_csv_file_decodes_encoding(read_rows, encoding):
         pytest.param(CLEAN_TEXT.replace("room_id", "Room ID"), id="header case and spacing"),
         pytest.param("Rooms, spring term\n\n" + CLEAN_TEXT, id="title"),
         pytest.param(CLEAN_TEXT + CLEAN_TEXT, id="repeated header and identical rows"),
+        pytest.param(CLEAN_TEXT.replace(" ", "\xa0"), id="no-break spaces"),
         pytest.param(CLEAN_TEXT.replace("É", "E\u0301"), id="decomposed accent"),
     ],
 )
 def test_csv_file_reads_variant(read_rows, text):
     assert read_rows(text) == EXPECTED_ROWS
+
+
+@pytest.mark.parametrize(
+    "name", ["Иван", "山田 太郎", "Łukasz", "مكتبة", "Ñ", "★★★ §§ ¶ 🎨✅", "Å°"]
+)
+def test_csv_file_reads_any_script_in_utf8(read_rows, name):
+    assert read_rows(f"room_id,name\na,{name}\n") == [RoomRow(room_id="a", name=name)]
 
 
 def test_csv_file_lists_absent_optional_column(write_file):

@@ -33,10 +33,12 @@ def normalize_column_name(name: str) -> str:
 
 def read_csv_text(path: Path) -> str:
     check_file_size(path, MAX_FILE_SIZE_MB)
-    match = charset_normalizer.from_path(path, cp_isolation=ENCODINGS, threshold=0.9).best()
+    match = charset_normalizer.from_path(path, cp_isolation=ENCODINGS).best()
     if match is None or "\x00" in str(match):
-        raise InvalidImportError(f"{path.name} is not a text file; save it as CSV in UTF-8")
-    return unicodedata.normalize("NFC", str(match))
+        raise InvalidImportError(
+            f"{path.name} is not a text file in Unicode or Windows-1252; save it as CSV in UTF-8"
+        )
+    return unicodedata.normalize("NFC", str(match)).replace("\N{NO-BREAK SPACE}", " ")
 
 
 def split_rows(text: str, separator: str, *, is_strict: bool) -> Iterator[list[str]]:
