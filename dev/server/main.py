@@ -14,7 +14,7 @@ from campus_guide.weather.refresh import refresh_due_readings
 from campus_guide.worker import run_worker
 from campus_guide_dev.app import create_dev_app
 from campus_guide_dev.database import prepare_database
-from campus_guide_dev.demo.loader import load_demo_university
+from campus_guide_dev.demo.loader import load_demo_university, refresh_demo_university
 
 
 @click.command()
@@ -34,6 +34,7 @@ def serve_development_api(host: str, port: int, public_url: str | None, should_r
         if not list_campuses():
             click.echo("Loading the demo university")
             load_demo_university()
+        refresh_demo_university(public_url)
         refresh_due_readings(get_services().weather_client)
 
     # make_server has no interactive debugger, which other devices on the network could reach.
