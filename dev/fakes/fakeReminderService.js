@@ -2,6 +2,8 @@ export function createFakeReminderService() {
     const notificationsById = new Map();
     const tapListeners = new Set();
     let isPermitted = true;
+    // As on a device, a tap that precedes the first listener is delivered when it subscribes.
+    let launchEventId = null;
 
     return {
         requestPermission: async () => isPermitted,
@@ -13,6 +15,10 @@ export function createFakeReminderService() {
         },
         onNotificationTap(listener) {
             tapListeners.add(listener);
+            if (launchEventId) {
+                listener(launchEventId);
+                launchEventId = null;
+            }
             return () => tapListeners.delete(listener);
         },
 
@@ -21,6 +27,7 @@ export function createFakeReminderService() {
             isPermitted = value;
         },
         tapNotification(eventId) {
+            launchEventId = tapListeners.size === 0 ? eventId : null;
             tapListeners.forEach(listener => listener(eventId));
         },
     };

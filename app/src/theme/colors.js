@@ -39,7 +39,7 @@ export const lightColors = {
     textSecondary: '#555555',
     accentText: '#A84F00',
     accentTint: '#FFF1DC',
-    wordmarkAccent: '#D06400',
+    wordmarkAccent: '#B85200',
     success: '#0B7A3B',
     successTint: '#E3F4E8',
     error: '#C62828',

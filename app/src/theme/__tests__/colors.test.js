@@ -2,7 +2,15 @@ import { getContrastRatio } from '../../lib/colors';
 import { darkColors, lightColors } from '../colors';
 import { TONE_TOKENS } from '../tones';
 
-const TEXT_TOKENS = ['text', 'textSecondary', 'accentText', 'success', 'error', 'guidance'];
+const TEXT_TOKENS = [
+    'text',
+    'textSecondary',
+    'accentText',
+    'wordmarkAccent',
+    'success',
+    'error',
+    'guidance',
+];
 
 function listTextColorPairs(colors) {
     const tokenPairs = [
