@@ -7,7 +7,7 @@ import { useAppTheme } from '../theme/useAppTheme';
 const STEP_ZOOM = 18;
 
 /** Returns the map's camera and overlay for the route preview, or for `guidance` if it is set. */
-export function useDirectionsMap({ target, walkingRoute, guidance }) {
+export function useDirectionsMap({ destinationCoordinates, walkingRoute, guidance }) {
     const { colors } = useAppTheme();
     // `heldCamera` replaces the following camera after a gesture or in the overview.
     const [heldCamera, setHeldCamera] = useState(null);
@@ -19,9 +19,9 @@ export function useDirectionsMap({ target, walkingRoute, guidance }) {
             return { center: toCoordinates(step), zoom: STEP_ZOOM };
         }
         return walkingRoute
-            ? { fitCoordinates: walkingRoute.line }
-            : target && buildCloseUpCamera(target.coordinates);
-    }, [step, walkingRoute, target]);
+            ? { fitCoordinates: [...walkingRoute.line, destinationCoordinates] }
+            : destinationCoordinates && buildCloseUpCamera(destinationCoordinates);
+    }, [step, walkingRoute, destinationCoordinates]);
     const guidanceCamera = useMemo(
         () => guidance && (heldCamera ?? buildFollowCamera(guidance)),
         [guidance, heldCamera],

@@ -6,7 +6,7 @@ const EARTH_CIRCUMFERENCE_M = 40_075_017;
 const FIT_MARGIN = 40;
 const MAX_FIT_ZOOM = 17.5;
 const MIN_FIT_SIZE = 40;
-const CLOSE_UP_ZOOM = 16.4;
+const CLOSE_UP_ZOOM = 16.1;
 
 export const MIN_ZOOM = 9;
 export const MAX_ZOOM = 20;

@@ -1,7 +1,7 @@
 import { projectToScreen } from './mapCamera';
 
 // Label placement for a map without tiles, where the engine has no glyphs to draw text with.
-// A label is `{ id, coordinates, name, code }`. Sizes are in dp.
+// A label is `{ id, coordinates, name, code, isSelected, canCoverPins }`. Sizes are in dp.
 
 export const LABEL_FONT_SIZE = 11;
 export const LABEL_LINE_HEIGHT = 13;
@@ -91,7 +91,7 @@ export function placeLabels(labels, viewport, size) {
             other => other.id !== candidate.id && hasOverlap(other.box, candidate.box),
         );
         const coversPin = pinBoxes.some(pinBox => hasOverlap(pinBox, candidate.box));
-        if (!coversLabel && (!coversPin || candidate.isSelected)) {
+        if (!coversLabel && (!coversPin || candidate.canCoverPins)) {
             placedLabels.set(candidate.id, candidate);
         }
     };

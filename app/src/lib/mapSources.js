@@ -91,9 +91,13 @@ export function buildPins({ buildings, parkingLots, selectedId }, mapColors) {
         code,
         color,
         isSelected: item.id === selectedId,
+        canCoverPins: item.id === selectedId,
     });
     return [
-        ...parkingLots.map(lot => buildPin(lot, 'P', mapColors.parkingOutline)),
+        ...parkingLots.map(lot => ({
+            ...buildPin(lot, lot.name, mapColors.parkingOutline),
+            canCoverPins: true,
+        })),
         ...buildings.map(building => buildPin(building, building.code, mapColors.pin)),
     ].sort((a, b) => b.isSelected - a.isSelected || Boolean(b.code) - Boolean(a.code));
 }

@@ -1,6 +1,6 @@
 import { getBearingAtOffset, getCoordinatesAtOffset, splitLine } from './measuredLine';
 
-const FOLLOW_ZOOM = 17.4;
+const FOLLOW_ZOOM = 17;
 const BEARING_SPAN_M = 20;
 
 // Within this distance the user is drawn on the route, which hides GPS noise.

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { useIsLargeText } from '../../components/useIsLargeText';
 import { useOtherCampusName } from '../../hooks/useOtherCampusName';
+import { formatHours } from '../../lib/hours';
 import { joinDetails } from '../../lib/text';
 import { formatWalkingMinutes } from '../../lib/walkingTime';
 import { spacing } from '../../theme/tokens';
@@ -35,7 +36,7 @@ export function BuildingSummary({ building, walkingMinutes, closeButton }) {
                     </View>
                     {closeButton}
                 </View>
-                <IconText icon="time-outline" text={building.hours} />
+                <IconText icon="time-outline" text={formatHours(building.hours)} />
             </View>
         </View>
     );

@@ -35,7 +35,11 @@ export function DirectionsFlow({ buildingId, parkingLotId }) {
     const { campusId, selectedItem, visibleParkingLots } = useMapSelection(
         plan.destination?.campusId ? plan.destination : { buildingId, parkingLotId },
     );
-    const map = useDirectionsMap({ target, walkingRoute: plan.query.data, guidance });
+    const map = useDirectionsMap({
+        destinationCoordinates: plan.destination?.coordinates,
+        walkingRoute: plan.query.data,
+        guidance,
+    });
     const [editedRole, setEditedRole] = useState(null);
     const [headerHeight, setHeaderHeight] = useState(0);
     const [sheetHeight, setSheetHeight] = useState(0);

@@ -64,6 +64,9 @@ export function RoutePreview({
                         >
                             <StepFreeChip choice={stepFreeChoice} />
                         </RouteSummary>
+                        {stepFreeChoice.isStepFree && (
+                            <StepFreeWarning walkingRoute={walkingRoute} />
+                        )}
                         {canStart ? (
                             <Button label="Start" icon="navigate" onPress={onStart} />
                         ) : (
@@ -72,9 +75,6 @@ export function RoutePreview({
                                 icon="list"
                                 message="Tap a step to see it on the map."
                             />
-                        )}
-                        {stepFreeChoice.isStepFree && (
-                            <StepFreeWarning walkingRoute={walkingRoute} />
                         )}
                         <QueryStatusBar query={plan.query} />
                         <RouteStepList

@@ -50,7 +50,7 @@ export function CampusMapContent({
         [allBuildings, campusId],
     );
 
-    const { lines = NO_ITEMS, points = NO_ITEMS, markers = NO_ITEMS, onPointPress } = overlay ?? {};
+    const { lines = NO_ITEMS, points = NO_ITEMS, onPointPress } = overlay ?? {};
     const { sources, textSource, pins, footprints } = useMapSources({
         campusFeatures: campusLayer?.features ?? NO_ITEMS,
         buildings,
@@ -88,16 +88,7 @@ export function CampusMapContent({
     const renderMarkers = ({ Marker, hasGlyphs }) => (
         <>
             {!hasGlyphs && <MapLabels Marker={Marker} pins={pins} viewport={visibleViewport} />}
-            {markers.map(({ id, coordinates, glideDurationMs = 0, content }) => (
-                <GlidingMarker
-                    key={id}
-                    Marker={Marker}
-                    coordinates={coordinates}
-                    durationMs={glideDurationMs}
-                >
-                    {content}
-                </GlidingMarker>
-            ))}
+            {overlay?.renderMarkers?.(Marker)}
             {userFix && (
                 <GlidingMarker
                     Marker={Marker}

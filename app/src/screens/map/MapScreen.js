@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { RoundButton } from '../../components/RoundButton';
 import { useBottomInset } from '../../components/useBottomInset';
 import { useCampusCamera } from '../../hooks/useCampusCamera';
-import { useLiveBusOverlay } from '../../hooks/useLiveBusOverlay';
 import { useMapPreferences } from '../../hooks/useMapPreferences';
 import { useMapSelection } from '../../hooks/useMapSelection';
 import { useSelectionCamera } from '../../hooks/useSelectionCamera';
 import { useUserLocation } from '../../hooks/useUserLocation';
 import { buildCloseUpCamera } from '../../lib/mapCamera';
 import { BuildingSearch } from '../buildings/BuildingSearch';
+import { LiveBusNotice } from '../buses/LiveBusNotice';
+import { useLiveBusOverlay } from '../buses/useLiveBusOverlay';
 import { CampusMapView } from './CampusMapView';
 import { LayerChips } from './LayerChips';
 import { LocateButton } from './LocateButton';
@@ -70,8 +71,11 @@ export function MapScreen() {
                     <>
                         <MapHeader onHeightChange={setHeaderHeight}>
                             <SearchButton onPress={() => setIsSearching(true)} />
-                            <LayerChips />
+                            <LayerChips campusId={campusId} onCameraChange={setCamera} />
                             {!hasSelection && <MapStatusNotice campusId={campusId} />}
+                            {areBusesVisible && !hasSelection && (
+                                <LiveBusNotice campusId={campusId} />
+                            )}
                         </MapHeader>
                         <MapButtonColumn bottom={bottom}>
                             {campusCamera && !hasSelection && (

@@ -48,13 +48,7 @@ export const overlayPropType = PropTypes.shape({
             isSelected: PropTypes.bool,
         }),
     ),
-    markers: PropTypes.arrayOf(
-        PropTypes.shape({
-            id: PropTypes.string.isRequired,
-            coordinates: coordinatesPropType.isRequired,
-            glideDurationMs: PropTypes.number,
-            content: PropTypes.element.isRequired,
-        }),
-    ),
+    /** `Marker => ReactNode`. The node may hold its own query, so a poll renders only the markers. */
+    renderMarkers: PropTypes.func,
     onPointPress: PropTypes.func,
 });

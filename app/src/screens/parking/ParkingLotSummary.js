@@ -6,6 +6,7 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { formatHours } from '../../lib/hours';
 import { spacing } from '../../theme/tokens';
 import { IconText } from '../map/IconText';
 import { parkingLotPropType } from '../map/mapPropTypes';
@@ -33,7 +34,7 @@ export function ParkingLotSummary({ parkingLot, walkLabel, closeButton, children
                 </View>
             )}
             <View style={styles.details}>
-                <IconText icon="time-outline" text={hours} />
+                <IconText icon="time-outline" text={formatHours(hours)} />
                 <IconText icon="card-outline" text={visitorInfo} />
             </View>
             <View style={styles.wrappingRow}>

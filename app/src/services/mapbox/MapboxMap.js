@@ -7,10 +7,8 @@ import { MapboxMarker } from './MapboxMarker';
 import { MapboxSource } from './MapboxSource';
 import { useBaseStyle } from './useBaseStyle';
 
-const ACCESS_TOKEN = process.env.EXPO_PUBLIC_MAPBOX_TOKEN;
-
 // The Android SDK throws on a blank token, even for an inline style that requests no tiles.
-Mapbox.setAccessToken(ACCESS_TOKEN || 'unconfigured');
+Mapbox.setAccessToken(process.env.EXPO_PUBLIC_MAPBOX_TOKEN || 'unconfigured');
 Mapbox.setTelemetryEnabled(false);
 
 export function MapboxMap({
@@ -25,7 +23,7 @@ export function MapboxMap({
     onPress,
     onViewportChange,
 }) {
-    const hasToken = Boolean(ACCESS_TOKEN);
+    const hasToken = Boolean(process.env.EXPO_PUBLIC_MAPBOX_TOKEN);
     const { hasTiles, styleProps } = useBaseStyle({ hasToken, backgroundColor, isDark, isOnline });
     // Offline, a cached style loads but its glyphs may not.
     const hasGlyphs = hasTiles && isOnline;
