@@ -10,7 +10,7 @@ from werkzeug import Response
 from campus_guide.database import db
 from campus_guide.integrations.http import UpstreamError
 from campus_guide.integrations.vehicle_feed import MAX_RESPONSE_BYTES, HttpVehicleFeedClient
-from campus_guide.transit.jobs import enqueue_feed_polls
+from campus_guide.transit.jobs import enqueue_feed_polls, poll_vehicle_positions
 from tests.support.http_server import serve_http
 from tests.support.processes import start_worker, wait_until
 from tests.support.transit_feeds import build_feed_message, build_vehicle_entity
@@ -68,6 +68,27 @@ def test_feed_recovers_from_a_timeout_without_a_restart(client, config, tmp_path
         wait_until(lambda: has_vehicles(client, "north"))
 
     assert client.get("/vehicles").json[0]["isFeedDelayed"] is False
+
+
+def test_hanging_feed_holds_one_thread(app, services, tmp_path, hanging_feed):
+    url, was_requested, has_recovered = hanging_feed
+    create_transit_feed(tmp_path, "north", url)
+    services.vehicle_feed_client = HttpVehicleFeedClient(timeout_s=60)
+
+    def poll_in_app_context():
+        with app.app_context():
+            poll_vehicle_positions("north")
+
+    first_poll = threading.Thread(target=poll_in_app_context)
+    first_poll.start()
+    was_requested.wait()
+    was_requested.clear()
+
+    poll_vehicle_positions("north")
+
+    assert not was_requested.is_set()
+    has_recovered.set()
+    first_poll.join()
 
 
 def test_polls_of_one_feed_do_not_accumulate(app, tmp_path):

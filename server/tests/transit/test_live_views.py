@@ -85,6 +85,12 @@ def test_stop_lists_the_three_soonest_arrivals(client):
     assert list_eta_minutes(client) == [1, 5, 16]
 
 
+def test_loop_with_one_bus_lists_its_next_three_laps(client):
+    poll_vehicles(build_vehicle_entity(600, 0))
+
+    assert list_eta_minutes(client) == [14, 29, 44]
+
+
 def test_stop_arrivals_are_filtered_by_route(client):
     poll_vehicles(build_vehicle_entity())
 

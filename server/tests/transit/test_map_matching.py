@@ -84,7 +84,7 @@ def test_heading_selects_the_pass_of_a_street(out_and_back_timetable, bearing, e
     assert estimate.arrivals[0].stop_id == expected_stop_id
 
 
-@pytest.mark.parametrize(("bearing", "expected_stop_ids"), [(EAST, "B A"), (WEST, "A B")])
+@pytest.mark.parametrize(("bearing", "expected_stop_ids"), [(EAST, "B A B A"), (WEST, "A B A B")])
 def test_heading_selects_the_pattern(two_direction_timetable, bearing, expected_stop_ids):
     estimate = replay_positions(two_direction_timetable, build_route_only_position(450, 0, bearing))
 

@@ -6,7 +6,7 @@ import httpx
 
 from campus_guide.integrations.http import fetch_bytes
 
-# Shorter than the polling interval, so that a hanging feed holds at most one worker thread.
+# Shorter than the polling interval.
 REQUEST_TIMEOUT_S = 4
 MAX_RESPONSE_BYTES = 5 * 1024 * 1024
 

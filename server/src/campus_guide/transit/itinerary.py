@@ -1,7 +1,9 @@
-"""The stops that a vehicle will visit on its current trip and on the next one."""
+"""The stops that a vehicle will visit on its current trip and on the following ones."""
 
+from collections.abc import Iterator
 from dataclasses import dataclass, replace
 from datetime import date
+from itertools import islice
 
 from campus_guide.transit.map_matching import Progress
 from campus_guide.transit.patterns import Pattern
@@ -11,6 +13,8 @@ from campus_guide.transit.timetable import Timetable, Trip
 
 # Street distance divided by straight-line distance, where the path is not known.
 CIRCUITY_FACTOR = 1.4
+# The current trip and three more, so that a loop with one bus has three arrivals at each stop.
+MAX_TRIP_COUNT = 4
 
 
 @dataclass(frozen=True)
@@ -29,38 +33,55 @@ class StopVisit:
 def build_itinerary(
     timetable: Timetable, position: VehiclePosition, progress: Progress, changes: list[TripChange]
 ) -> list[StopVisit]:
+    trips = islice(_iterate_trips(timetable, position, progress, changes), MAX_TRIP_COUNT)
+    pattern, itinerary = next(trips)
+    if progress.is_on_path and progress.distance_m < 0:
+        # The feed has assigned the next trip while the bus is still finishing the previous lap.
+        lap_visits = [item for item in _list_visits(pattern) if item.stop_id != pattern.stop_ids[0]]
+        itinerary = _shift_visits(lap_visits, -pattern.polyline.length_m) + itinerary
+
+    trip_start_m = 0.0
+    for next_pattern, visits in trips:
+        last_visit, first_visit = itinerary[-1], visits[0]
+        if pattern.is_loop and first_visit.stop_id == pattern.stop_ids[0]:
+            trip_start_m += pattern.polyline.length_m
+        else:
+            deadhead_m = measure_distance_m(last_visit.point, first_visit.point) * CIRCUITY_FACTOR
+            trip_start_m = last_visit.distance_m + deadhead_m
+        if last_visit.stop_id == first_visit.stop_id and not first_visit.is_skipped:
+            itinerary.pop()  # Ending one trip and starting the next is a single visit.
+        itinerary += _shift_visits(visits, trip_start_m)
+        pattern = next_pattern
+    return itinerary
+
+
+def _iterate_trips(
+    timetable: Timetable, position: VehiclePosition, progress: Progress, changes: list[TripChange]
+) -> Iterator[tuple[Pattern, list[StopVisit]]]:
+    """Yield the vehicle's current trip and then each one that it is expected to run."""
     pattern = timetable.patterns[progress.pattern_index]
     trip = timetable.trips.get(position.trip_id or "")
     if trip is None:
-        visits = _list_visits(pattern)
-        next_visits = _list_unscheduled_next_visits(timetable, pattern)
-    else:
-        service_date = timetable.find_service_date(trip, position.timestamp)
-        visits = _list_trip_visits(timetable, trip, service_date, position.start_time, changes)
-        if trip.is_frequency_based:
-            next_visits = _list_unscheduled_next_visits(timetable, pattern)
-        elif next_trip := timetable.find_next_trip(trip, service_date):
-            next_visits = _list_trip_visits(timetable, next_trip, service_date, None, changes)
-        else:
-            next_visits = []
+        yield pattern, _list_visits(pattern)
+        yield from _iterate_unscheduled_trips(timetable, pattern)
+        return
 
-    if progress.is_on_path and progress.distance_m < 0:
-        # The feed has assigned the next trip while the bus is still finishing the previous lap.
-        lap_visits = [
-            visit for visit in _list_visits(pattern) if visit.stop_id != visits[0].stop_id
-        ]
-        visits = _shift_visits(lap_visits, -pattern.polyline.length_m) + visits
-    if not next_visits:
-        return visits
+    service_date = timetable.find_service_date(trip, position.timestamp)
+    yield pattern, _list_trip_visits(timetable, trip, service_date, position.start_time, changes)
+    if trip.is_frequency_based:
+        yield from _iterate_unscheduled_trips(timetable, pattern)
+        return
+    while trip := timetable.find_next_trip(trip, service_date):
+        visits = _list_trip_visits(timetable, trip, service_date, None, changes)
+        yield timetable.patterns[trip.pattern_index], visits
 
-    if pattern.is_loop and next_visits[0].stop_id == pattern.stop_ids[0]:
-        next_start_m = pattern.polyline.length_m
-    else:
-        deadhead_m = measure_distance_m(visits[-1].point, next_visits[0].point) * CIRCUITY_FACTOR
-        next_start_m = visits[-1].distance_m + deadhead_m
-    if visits[-1].stop_id == next_visits[0].stop_id and not next_visits[0].is_skipped:
-        visits = visits[:-1]  # Ending one trip and starting the next is a single visit.
-    return visits + _shift_visits(next_visits, next_start_m)
+
+def _iterate_unscheduled_trips(
+    timetable: Timetable, pattern: Pattern
+) -> Iterator[tuple[Pattern, list[StopVisit]]]:
+    while next_pattern := timetable.find_next_pattern(pattern):
+        pattern = next_pattern
+        yield pattern, _list_visits(pattern)
 
 
 def _list_visits(pattern: Pattern) -> list[StopVisit]:
@@ -109,16 +130,6 @@ def _list_trip_visits(
             visits, trip.stop_sequences, trip.timepoint_departures_s, strict=True
         )
     ]
-
-
-def _list_unscheduled_next_visits(timetable: Timetable, pattern: Pattern) -> list[StopVisit]:
-    """A bus without a schedule drives another lap, or returns from where its pattern ends."""
-    if pattern.is_loop:
-        return _list_visits(pattern)
-    for index in timetable.pattern_indexes_by_route[pattern.route_id]:
-        if timetable.patterns[index].stop_ids[0] == pattern.stop_ids[-1]:
-            return _list_visits(timetable.patterns[index])
-    return []
 
 
 def _shift_visits(visits: list[StopVisit], offset_m: float) -> list[StopVisit]:

@@ -9,7 +9,7 @@ from functools import lru_cache
 
 import structlog
 from pydantic import TypeAdapter
-from sqlalchemy import delete, select
+from sqlalchemy import delete, insert, select
 
 from campus_guide.database import db
 from campus_guide.integrations.http import UpstreamError
@@ -94,32 +94,35 @@ def _load_progress(campus_id: str) -> dict[str, Progress]:
 
 def _replace_vehicles(campus_id: str, estimates: list[VehicleEstimate]) -> None:
     db.session.execute(delete(Vehicle).filter_by(campus_id=campus_id))
-    db.session.add_all(
-        Vehicle(
-            id=qualify_id(campus_id, estimate.position.vehicle_id),
-            campus_id=campus_id,
-            route_id=qualify_id(campus_id, estimate.route_id),
-            lng=estimate.position.point[0],
-            lat=estimate.position.point[1],
-            heading=round(estimate.heading) % 360,
-            updated_at=_to_datetime(estimate.position.timestamp),
-            progress=asdict(estimate.progress) if estimate.progress else None,
-        )
+    vehicle_rows = [
+        {
+            "id": qualify_id(campus_id, estimate.position.vehicle_id),
+            "campus_id": campus_id,
+            "route_id": qualify_id(campus_id, estimate.route_id),
+            "lng": estimate.position.point[0],
+            "lat": estimate.position.point[1],
+            "heading": round(estimate.heading) % 360,
+            "updated_at": _to_datetime(estimate.position.timestamp),
+            "progress": asdict(estimate.progress) if estimate.progress else None,
+        }
         for estimate in estimates
-    )
-    db.session.flush()
-    db.session.add_all(
-        Arrival(
-            vehicle_id=qualify_id(campus_id, estimate.position.vehicle_id),
-            visit_index=visit_index,
-            route_id=qualify_id(campus_id, arrival.route_id),
-            stop_id=qualify_id(campus_id, arrival.stop_id),
-            arrives_at=_to_datetime(arrival.arrival_time),
-            departs_at=_to_datetime(arrival.departure_time),
-        )
+    ]
+    arrival_rows = [
+        {
+            "vehicle_id": qualify_id(campus_id, estimate.position.vehicle_id),
+            "visit_index": visit_index,
+            "route_id": qualify_id(campus_id, arrival.route_id),
+            "stop_id": qualify_id(campus_id, arrival.stop_id),
+            "arrives_at": _to_datetime(arrival.arrival_time),
+            "departs_at": _to_datetime(arrival.departure_time),
+        }
         for estimate in estimates
         for visit_index, arrival in enumerate(estimate.arrivals)
-    )
+    ]
+    if vehicle_rows:
+        db.session.execute(insert(Vehicle), vehicle_rows)
+    if arrival_rows:
+        db.session.execute(insert(Arrival), arrival_rows)
 
 
 def _to_datetime(timestamp: float) -> datetime:

@@ -97,6 +97,15 @@ class Timetable:
                 return candidate
         return None
 
+    def find_next_pattern(self, pattern: Pattern) -> Pattern | None:
+        """A bus without a schedule drives another lap, or returns from where its pattern ends."""
+        if pattern.is_loop:
+            return pattern
+        for index in self.pattern_indexes_by_route[pattern.route_id]:
+            if self.patterns[index].stop_ids[0] == pattern.stop_ids[-1]:
+                return self.patterns[index]
+        return None
+
     @cached_property
     def _scheduled_trips(self) -> list[Trip]:
         trips = (trip for trip in self.trips.values() if not trip.is_frequency_based)

@@ -9,6 +9,9 @@ async function openLibraryStop() {
     fireEvent.press(await screen.findByRole('button', { name: /^Blue Loop/ }));
     fireEvent.press(await screen.findByRole('button', { name: /^Library East/ }));
     await screen.findByRole('heading', { name: 'Library East' });
+    // Mapbox renders its markers only after a layout.
+    const layout = { width: 390, height: 844 };
+    fireEvent(await screen.findByTestId('campus-map'), 'layout', { nativeEvent: { layout } });
 }
 
 test('acceptance 4: a 3-minute-old vehicle is grey, with "Live data delayed"', async () => {
