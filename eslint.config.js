@@ -90,7 +90,7 @@ module.exports = defineConfig([
         },
     },
     {
-        files: ['app/src/services/*.js'],
+        files: ['app/src/services/**/*.js'],
         rules: { 'no-restricted-imports': 'off' },
     },
     {

@@ -31,6 +31,9 @@ function buildProject(platform) {
             '/node_modules/@react-native/babel-preset/',
             '/node_modules/react-native-worklets/plugin/',
         ],
+        // msw needs real microtasks. StatusBar keeps its last immediate across tests, and passing a
+        // fake one to the real clearImmediate stalls Node's immediate queue.
+        fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'] },
         resolver: 'react-native-worklets/jest/resolver.js',
         setupFiles: ['<rootDir>/dev/testing/nativeMocks/index.js'],
         setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.js'],

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
 
 import { RuntimeContext } from '../runtime/RuntimeContext';
@@ -9,7 +9,7 @@ const UNINTERRUPTED_ROUTE_NAMES = ['Alert', 'Emergency'];
 /** Opens SignIn above the current screen when a request is refused with 401. */
 export function useSignInRedirect() {
     const { authSessionManager } = useContext(RuntimeContext);
-    const navigation = useNavigation();
+    const navigation = useContext(NavigationContainerRefContext);
     useEffect(
         () =>
             authSessionManager.subscribeToSignInRequired(() => {
