@@ -50,7 +50,7 @@ export function getSignInErrorMessage(error) {
         return `Too many attempts. Try again ${formatRetryDelay(error.retryAfterS)}.`;
     }
     if (error.code === 'invalid_code') {
-        return 'That code is wrong or has expired. Check it, or ask for a new one.';
+        return 'That code is wrong or has expired.';
     }
     if (error.code === 'mail_unconfigured') {
         return "Sign-in isn't available right now. Try again later.";

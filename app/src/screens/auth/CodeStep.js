@@ -2,7 +2,6 @@ import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/TextField';
 import { useAndroidBack } from '../../components/useAndroidBack';
@@ -55,6 +54,7 @@ export function CodeStep({ codeRequest, onCodeRequested, onChangeEmail, onSigned
         <SignInStep
             icon="mail-unread-outline"
             title="Check your email"
+            footnote="Nothing yet? Check your spam folder."
             description={
                 isRateLimited
                     ? `We can't send another code yet. Enter the last one we sent to ${email}.`
@@ -95,9 +95,6 @@ export function CodeStep({ codeRequest, onCodeRequested, onChangeEmail, onSigned
                 />
                 <Button variant="text" label="Use a different email" onPress={onChangeEmail} />
             </View>
-            <AppText variant="secondary" style={styles.hint}>
-                Nothing yet? Check your spam folder and the spelling of your address.
-            </AppText>
         </SignInStep>
     );
 }
@@ -120,5 +117,4 @@ const styles = StyleSheet.create({
         letterSpacing: spacing.sm,
         textAlign: 'center',
     },
-    hint: { textAlign: 'center' },
 });

@@ -1,7 +1,6 @@
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/TextField';
 import { useAuthSession } from '../../hooks/useAuthSession';
@@ -37,7 +36,8 @@ export function EmailStep({ email, onEmailChange, onCodeRequested }) {
         <SignInStep
             icon={isExpired ? 'time-outline' : 'school-outline'}
             title={isExpired ? 'Your sign-in has expired' : "What's your email?"}
-            description="We'll send you a one-time code. No password needed."
+            description="We'll send you a one-time code to sign in."
+            footnote="You only need to sign in for your class schedule and to find students in the directory."
         >
             <TextField
                 label="University email"
@@ -59,10 +59,6 @@ export function EmailStep({ email, onEmailChange, onCodeRequested }) {
                 disabled={!isOnline}
                 onPress={submitEmail}
             />
-            <AppText variant="secondary">
-                You only need to sign in for your class schedule and to find students in the
-                directory.
-            </AppText>
         </SignInStep>
     );
 }

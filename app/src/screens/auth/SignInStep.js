@@ -9,10 +9,10 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { spacing } from '../../theme/tokens';
 
 // Below this height, the icon would push the field and its error under the keyboard.
-const MIN_HEIGHT_FOR_ICON = 740;
+const MIN_HEIGHT_FOR_ICON = 780;
 
 /** The layout that both sign-in steps share. */
-export function SignInStep({ icon, title, description, children }) {
+export function SignInStep({ icon, title, description, footnote, children }) {
     const isOnline = useIsOnline();
     const { height, fontScale } = useWindowDimensions();
 
@@ -26,15 +26,22 @@ export function SignInStep({ icon, title, description, children }) {
                 />
             )}
             {height / fontScale >= MIN_HEIGHT_FOR_ICON && (
-                <IconTile icon={icon} size={56} isRound />
+                <View style={styles.icon}>
+                    <IconTile icon={icon} size={72} isRound />
+                </View>
             )}
             <View style={styles.introduction}>
-                <AppText role="heading" aria-level={2} variant="heading">
+                <AppText role="heading" aria-level={2} variant="heading" style={styles.centered}>
                     {title}
                 </AppText>
-                <AppText color="textSecondary">{description}</AppText>
+                <AppText color="textSecondary" style={styles.centered}>
+                    {description}
+                </AppText>
             </View>
             {children}
+            <AppText variant="secondary" style={styles.centered}>
+                {footnote}
+            </AppText>
         </ScreenScrollView>
     );
 }
@@ -43,9 +50,12 @@ SignInStep.propTypes = {
     icon: PropTypes.string.isRequired,
     title: PropTypes.string.isRequired,
     description: PropTypes.string.isRequired,
+    footnote: PropTypes.string.isRequired,
     children: PropTypes.node.isRequired,
 };
 
 const styles = StyleSheet.create({
+    icon: { alignItems: 'center' },
     introduction: { gap: spacing.xs },
+    centered: { textAlign: 'center' },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../components/ListRow';
 import { RoundButton } from '../../components/RoundButton';
 import { RowGroup } from '../../components/RowGroup';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { useContactActions } from '../../hooks/useContactActions';
 import { formatRoom } from '../../lib/classSessionText';
 import { spacing } from '../../theme/tokens';
@@ -32,6 +33,7 @@ function useContactMethods(person) {
 
 export function PersonDetail({ person, savedContact }) {
     const contactMethods = useContactMethods(person);
+    const actionStyle = useIsLargeText() ? styles.largeTextAction : styles.action;
 
     return (
         <>
@@ -40,16 +42,19 @@ export function PersonDetail({ person, savedContact }) {
                 {contactMethods
                     .filter(method => method.onPress)
                     .map(({ label, icon, onPress }) => (
-                        <RoundButton
-                            key={label}
-                            icon={icon}
-                            tone="accent"
-                            caption={label}
-                            aria-label={label}
-                            onPress={onPress}
-                        />
+                        <View key={label} style={actionStyle}>
+                            <RoundButton
+                                icon={icon}
+                                tone="accent"
+                                caption={label}
+                                aria-label={label}
+                                onPress={onPress}
+                            />
+                        </View>
                     ))}
-                <SaveContactButton person={person} savedContact={savedContact} />
+                <View style={actionStyle}>
+                    <SaveContactButton person={person} savedContact={savedContact} />
+                </View>
             </View>
             <RowGroup>
                 {contactMethods.map(({ label, icon, value, onPress }) => (
@@ -77,7 +82,9 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         flexWrap: 'wrap',
         justifyContent: 'center',
-        gap: spacing.sm,
+        rowGap: spacing.md,
         marginVertical: spacing.sm,
     },
+    action: { width: '25%' },
+    largeTextAction: { width: '50%' },
 });

@@ -27,7 +27,7 @@ export function PersonHeader({ person }) {
                 )}
             </View>
             <View>
-                <Badge label={PERSON_TYPE_LABELS[person.type]} />
+                <Badge tone="accent" label={PERSON_TYPE_LABELS[person.type]} />
             </View>
         </View>
     );

@@ -51,9 +51,7 @@ export function SavedContactList() {
 
     return (
         <ScreenScrollView onRefresh={query.refetch}>
-            {hiddenContactCount > 0 && (
-                <SignInNotice message="Saved students are hidden until you sign in." />
-            )}
+            {hiddenContactCount > 0 && <SignInNotice message="Saved students are hidden." />}
             {savedContacts.length === 0 ? (
                 <Placeholder
                     icon="people-outline"
