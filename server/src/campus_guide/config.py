@@ -32,6 +32,7 @@ class Config(BaseSettings):
     weather_api_url: HttpUrl | None = None
     worker_heartbeat_timeout_s: float = Field(default=20, ge=1)
     sign_in_requests_per_ip_per_hour: int = Field(default=5000, gt=0)
+    device_registrations_per_ip_per_hour: int = Field(default=20_000, gt=0)
     directory_requests_per_ip_per_minute: int = Field(default=600, gt=0)
     directory_requests_per_user_per_hour: int = Field(default=600, gt=0)
 

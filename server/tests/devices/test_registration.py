@@ -73,3 +73,18 @@ def test_invalid_registration_is_refused(client, overrides):
 
 def test_installation_id_must_be_uuid(client):
     assert list(register_device(client, "phone-1").json["details"]) == ["installationId"]
+
+
+def test_new_installation_above_network_limit_is_refused(client, config):
+    config.device_registrations_per_ip_per_hour = 1
+    register_device(client, uuid4())
+
+    assert register_device(client, uuid4(), pushToken="other").status_code == 429
+
+
+def test_known_installation_is_exempt_from_network_limit(client, config):
+    config.device_registrations_per_ip_per_hour = 1
+    installation_id = uuid4()
+    register_device(client, installation_id)
+
+    assert register_device(client, installation_id, pushToken="renewed").status_code == 204

@@ -31,10 +31,9 @@ def _start_delivery(alert: Alert, kind: DeliveryKind) -> None:
     )
     db.session.add(delivery)
     db.session.flush()
-    job_arguments = [{"batch_id": batch_id} for batch_id in create_batches(delivery)]
-    if job_arguments:
+    if batch_ids := create_batches(delivery):
         deferrer = configure_in_transaction(send_delivery_batch, **JOB_OPTIONS_BY_KIND[kind])
-        deferrer.batch_defer(*job_arguments)
+        deferrer.batch_defer(*({"batch_id": batch_id} for batch_id in batch_ids))
 
 
 def _insert_alert(alert_id: str, alert_input: AlertInput) -> Alert | None:

@@ -9,6 +9,10 @@ from campus_guide.devices.models import Device
 from campus_guide.devices.schemas import DeviceRegistration
 
 
+def is_registered(installation_id: UUID) -> bool:
+    return bool(db.session.scalar(select(Device.id).filter_by(installation_id=installation_id)))
+
+
 def register_device(installation_id: UUID, registration: DeviceRegistration) -> None:
     """Store the registration, and remove any other installation's claim to its token."""
     push_token = registration.push_token
