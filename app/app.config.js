@@ -40,6 +40,9 @@ module.exports = {
             backgroundColor: '#FFC247',
         },
         blockedPermissions: [
+            // The system's new-contact form needs no access to the address book.
+            'android.permission.READ_CONTACTS',
+            'android.permission.WRITE_CONTACTS',
             'android.permission.READ_EXTERNAL_STORAGE',
             'android.permission.SYSTEM_ALERT_WINDOW',
             'android.permission.WRITE_EXTERNAL_STORAGE',
