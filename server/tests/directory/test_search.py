@@ -86,7 +86,9 @@ def test_search_ranks_exact_full_name_first(search_names):
     assert search_names("lee wu") == ["Lee Wu", "Ann Lee Wu"]
 
 
-@pytest.mark.parametrize("query", ["%%", "__", "a%", "ad_", "byro_", "' | !", "\\:*", "!!"])
+@pytest.mark.parametrize(
+    "query", ["%%", "__", "a%", "ad_", "byro_", "' | !", "\\:*", "!!", "@faculty"]
+)
 def test_search_treats_wildcards_and_operators_as_text(search_names, query):
     create_people("Ada Byron")
 

@@ -23,7 +23,7 @@ def test_split_words_folds_case_and_accents(text, expected_words):
 
 
 def test_build_search_vector_holds_punctuated_word_in_parts_and_joined():
-    assert build_search_vector("O'Brien & Co") == "brien co o obrien"
+    assert build_search_vector("O'Brien & Co", "staff") == "@staff brien co o obrien"
 
 
 @pytest.mark.parametrize("misspelling", ["smth", "smtih", "smyth", "smiith"])

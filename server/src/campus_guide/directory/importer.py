@@ -58,8 +58,8 @@ class _PeopleReader:
                 "office_building_id": self._resolve_office(row),
                 "is_active": True,
                 "folded_name": " ".join(split_words(row.name)),
-                "name_vector": build_search_vector(row.name),
-                "search_vector": build_search_vector(" ".join(searchable_text)),
+                "name_vector": build_search_vector(row.name, row.type),
+                "search_vector": build_search_vector(" ".join(searchable_text), row.type),
             }
 
     def _check_opt_out_column(self, row: PersonRow) -> None:

@@ -20,7 +20,6 @@ class Person(Base):
         UniqueConstraint("email", deferrable=True, initially="DEFERRED"),
         Index(
             "ix_people_search",
-            "type",
             "name_vector",
             "search_vector",
             postgresql_using="gin",
@@ -46,7 +45,7 @@ class Person(Base):
 
 
 class DirectoryWord(Base):
-    """A word of some listed person's search_vector; the vocabulary for typo correction."""
+    """A word or long prefix from a listed person's search_vector, for typo correction."""
 
     __tablename__ = "directory_words"
 

@@ -23,12 +23,17 @@ def split_words(text: str) -> list[str]:
     return WORD_PATTERN.findall(fold_text(text))
 
 
-def build_search_vector(text: str) -> str:
-    """Return the tsvector literal of text.
+def build_type_marker(person_type: str) -> str:
+    """Return the lexeme with which the index filters by type. No query word can contain "@"."""
+    return f"@{person_type}"
+
+
+def build_search_vector(text: str, person_type: str) -> str:
+    """Return the tsvector literal of text, with the marker of person_type.
 
     A punctuated word is indexed in parts and joined: "O'Brien" gives o, brien and obrien.
     """
-    words: set[str] = set()
+    words = {build_type_marker(person_type)}
     for token in fold_text(text).split():
         parts = WORD_PATTERN.findall(token)
         words.update(parts, ["".join(parts)])

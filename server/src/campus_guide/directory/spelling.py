@@ -10,26 +10,26 @@ MAX_WORD_LENGTH = 24
 # A shorter correction is the prefix of too many unrelated words.
 MIN_PREFIX_LENGTH = 6
 
-# Finds, with one index probe each, the first vocabulary word at or after each edit.
-FIND_EDITS_IN_VOCABULARY = text("""
-    SELECT edit
-    FROM unnest(CAST(:edits AS text[])) AS edit,
-        LATERAL (SELECT word FROM directory_words WHERE word >= edit ORDER BY word LIMIT 1) AS next
-    WHERE word = edit OR (length(edit) >= :min_prefix_length AND starts_with(word, edit))
-""")
+FIND_KNOWN_WORDS = text(
+    "SELECT word FROM directory_words WHERE word = ANY(string_to_array(:words, ' '))"
+)
 
+# The vocabulary also holds long prefixes, so that a word is corrected while it is being typed.
 SYNCHRONIZE_VOCABULARY = text("""
-    WITH listed_words AS MATERIALIZED (
+    WITH whole_words AS (
         SELECT DISTINCT unnest(tsvector_to_array(search_vector)) COLLATE "C" AS word
         FROM people
         WHERE is_active AND NOT directory_opt_out
+    ), current_words AS MATERIALIZED (
+        SELECT left(word, prefix_length) AS word
+        FROM whole_words,
+            generate_series(least(length(word), :min_prefix_length), length(word)) AS prefix_length
     ), removed_words AS (
         DELETE FROM directory_words
-        WHERE word IN (SELECT word FROM directory_words EXCEPT SELECT word FROM listed_words)
+        WHERE word IN (SELECT word FROM directory_words EXCEPT SELECT word FROM current_words)
     )
     INSERT INTO directory_words
-    SELECT word FROM listed_words EXCEPT SELECT word FROM directory_words
-    ON CONFLICT DO NOTHING
+    SELECT word FROM current_words EXCEPT SELECT word FROM directory_words
 """)
 
 
@@ -37,13 +37,10 @@ def find_corrections(word: str) -> list[str]:
     """Return tsquery terms for the vocabulary words and long prefixes one edit away from word."""
     if not (word.isalpha() and MIN_WORD_LENGTH <= len(word) <= MAX_WORD_LENGTH):
         return []
-    parameters = {
-        "edits": sorted(generate_single_edits(word)),
-        "min_prefix_length": MIN_PREFIX_LENGTH,
-    }
-    edits = db.session.scalars(FIND_EDITS_IN_VOCABULARY, parameters)
+    edits = db.session.scalars(FIND_KNOWN_WORDS, {"words": " ".join(generate_single_edits(word))})
     return [f"{edit}:*" if len(edit) >= MIN_PREFIX_LENGTH else edit for edit in edits]
 
 
 def synchronize_vocabulary() -> None:
-    db.session.execute(SYNCHRONIZE_VOCABULARY)
+    db.session.execute(SYNCHRONIZE_VOCABULARY, {"min_prefix_length": MIN_PREFIX_LENGTH})
+    db.session.execute(text("ANALYZE directory_words"))

@@ -15,7 +15,6 @@ def upgrade() -> None:
 
 
 def create_directory_tables() -> None:
-    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gin")
     op.create_table(
         "people",
         sa.Column("id", sa.Text, primary_key=True),
@@ -37,7 +36,7 @@ def create_directory_tables() -> None:
     op.create_index(
         "ix_people_search",
         "people",
-        ["type", "name_vector", "search_vector"],
+        ["name_vector", "search_vector"],
         postgresql_using="gin",
         postgresql_where=sa.text("is_active AND NOT directory_opt_out"),
     )

@@ -4,13 +4,23 @@ import math
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import case, delete, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import delete, text, update
 
 from campus_guide.database import db
 from campus_guide.errors import ApiError
 from campus_guide.keyed_hash import compute_keyed_hash
 from campus_guide.rate_limits.models import RateLimitCounter
+
+INCREMENT_COUNTER = text("""
+    INSERT INTO rate_limit_counters AS counter (key, hit_count, expires_at)
+    VALUES (:key, 1, :window_end)
+    ON CONFLICT (key) DO UPDATE SET
+        hit_count = CASE WHEN counter.expires_at > :current_time
+            THEN counter.hit_count + 1 ELSE 1 END,
+        expires_at = CASE WHEN counter.expires_at > :current_time
+            THEN counter.expires_at ELSE :window_end END
+    RETURNING hit_count, expires_at
+""")
 
 
 @dataclass(frozen=True)
@@ -39,22 +49,12 @@ def record_hit(limit: RateLimit, subject: str, current_time: datetime) -> None:
 
     The counter's row stays locked until that transaction ends, which serializes subject's hits.
     """
-    counter = RateLimitCounter
-    has_expired = counter.expires_at <= current_time
-    window_end = current_time + limit.window
-    statement = (
-        insert(counter)
-        .values(key=limit.build_key(subject), hit_count=1, expires_at=window_end)
-        .on_conflict_do_update(
-            index_elements=[counter.key],
-            set_={
-                "hit_count": case((has_expired, 1), else_=counter.hit_count + 1),
-                "expires_at": case((has_expired, window_end), else_=counter.expires_at),
-            },
-        )
-        .returning(counter.hit_count, counter.expires_at)
-    )
-    hit_count, expires_at = db.session.execute(statement).one()
+    parameters = {
+        "key": limit.build_key(subject),
+        "current_time": current_time,
+        "window_end": current_time + limit.window,
+    }
+    hit_count, expires_at = db.session.execute(INCREMENT_COUNTER, parameters).one()
     if hit_count > limit.max_hit_count:
         raise RateLimitedError(math.ceil((expires_at - current_time).total_seconds()))
 
