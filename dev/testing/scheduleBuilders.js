@@ -1,17 +1,19 @@
+import { stubApi } from './api';
+import { buildPerson } from './directoryBuilders';
+
+/** 09:41 at the campus on the first day of buildTerm(), 34 minutes before buildClassSession(). */
+export const MONDAY_MORNING = Date.parse('2027-01-11T09:41:00-06:00');
+
 export function buildInstructor(overrides) {
-    return {
-        id: 'faculty-1',
-        type: 'faculty',
+    return buildPerson({
         name: 'Elena Strauß',
-        title: 'Professor',
-        department: 'Chemistry',
         email: 'strauss@larkspur.example',
         phone: '312-555-0142',
         officeBuildingId: 'north-sci',
         officeBuildingName: 'Science Hall',
         officeRoom: '310',
         ...overrides,
-    };
+    });
 }
 
 export function buildTerm(overrides) {
@@ -62,4 +64,13 @@ export function buildUnscheduledClassSession(overrides) {
         end: null,
         ...overrides,
     });
+}
+
+/** Stubs both endpoints of the schedule, and returns the requests for class sessions. */
+export function stubSchedule({
+    terms = [buildTerm()],
+    classSessions = [buildClassSession()],
+} = {}) {
+    stubApi('GET /terms', terms);
+    return stubApi('GET /me/class-sessions', classSessions);
 }

@@ -11,7 +11,7 @@ import { MeetingBlock } from './MeetingBlock';
 import { clockPropType, hourRangePropType, meetingPropType } from './propTypes';
 
 /** One day of the week grid. Only today's column is given a clock, and marks the current time. */
-export function DayColumn({ meetings, hourRange, isNoClassDate, clock, onMeetingPress }) {
+export function DayColumn({ meetings, hourRange, width, isNoClassDate, clock, onMeetingPress }) {
     const { colors } = useAppTheme();
     const getOffset = minute => (minute / 60 - hourRange.startHour) * HOUR_HEIGHT;
     const currentMinute =
@@ -35,10 +35,12 @@ export function DayColumn({ meetings, hourRange, isNoClassDate, clock, onMeeting
                 <MeetingBlock
                     key={block.meeting.classSession.id}
                     meeting={block.meeting}
-                    top={getOffset(block.startMinute)}
-                    height={getOffset(block.endMinute) - getOffset(block.startMinute)}
-                    laneIndex={block.laneIndex}
-                    laneCount={block.laneCount}
+                    frame={{
+                        top: getOffset(block.startMinute),
+                        height: getOffset(block.endMinute) - getOffset(block.startMinute),
+                        left: (width * block.laneIndex) / block.laneCount,
+                        width: width / block.laneCount,
+                    }}
                     onPress={() => onMeetingPress(block.meeting)}
                 />
             ))}
@@ -57,6 +59,7 @@ export function DayColumn({ meetings, hourRange, isNoClassDate, clock, onMeeting
 DayColumn.propTypes = {
     meetings: PropTypes.arrayOf(meetingPropType).isRequired,
     hourRange: hourRangePropType.isRequired,
+    width: PropTypes.number.isRequired,
     isNoClassDate: PropTypes.bool.isRequired,
     clock: clockPropType,
     onMeetingPress: PropTypes.func.isRequired,
@@ -64,6 +67,6 @@ DayColumn.propTypes = {
 
 const styles = StyleSheet.create({
     column: { flex: 1 },
-    noClasses: { marginTop: spacing.md, textAlign: 'center' },
+    noClasses: { marginTop: spacing.md, fontSize: 11, textAlign: 'center' },
     currentTimeLine: { position: 'absolute', left: 0, right: 0, height: 2, pointerEvents: 'none' },
 });

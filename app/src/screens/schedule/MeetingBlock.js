@@ -11,26 +11,49 @@ import { meetingPropType } from './propTypes';
 
 const LINE_HEIGHT = 13;
 const VERTICAL_PADDING = 3;
-const MAX_TITLE_LINE_COUNT = 3;
+const MIN_TITLE_WIDTH = 58;
+const MIN_HORIZONTAL_TEXT_WIDTH = 36;
+
+/** Returns the texts that fit in frame, top to bottom, as { text, lineCount, style }. */
+function selectTexts({ classSession, isCancelled }, { width, height }) {
+    const { courseCode, title, section, buildingCode, room } = classSession;
+    const lineCount = Math.floor((height - 2 * VERTICAL_PADDING) / LINE_HEIGHT);
+    const codeStyle = [styles.code, isCancelled && styles.cancelled];
+    const location = isCancelled ? 'Cancelled' : formatRoom(buildingCode, room);
+
+    if (width < MIN_HORIZONTAL_TEXT_WIDTH) {
+        const textLength = height - 2 * VERTICAL_PADDING;
+        const rotatedStyle = [codeStyle, styles.rotated, { width: textLength }];
+        return [{ text: courseCode, lineCount: 1, style: rotatedStyle }];
+    }
+    if (width < MIN_TITLE_WIDTH) {
+        const locationLineCount = isCancelled ? 1 : 2;
+        return [
+            { text: courseCode, lineCount: 2, style: codeStyle },
+            {
+                text: location,
+                lineCount: Math.min(locationLineCount, lineCount - 2),
+                style: styles.location,
+            },
+        ];
+    }
+    const sectionLineCount = section && lineCount >= 5 ? 1 : 0;
+    return [
+        { text: courseCode, lineCount: 1, style: codeStyle },
+        { text: `Sec ${section}`, lineCount: sectionLineCount },
+        { text: title, lineCount: lineCount - sectionLineCount - 2, style: styles.title },
+        { text: location, lineCount: Math.min(1, lineCount - 1), style: styles.location },
+    ];
+}
 
 /**
  * A meeting in the week grid. Its height encodes its duration, so its text does not scale with
  * the system font size; the day view and the class list below the grid do.
  */
-export function MeetingBlock({ meeting, top, height, laneIndex, laneCount, onPress }) {
-    const { classSession, isCancelled } = meeting;
-    const { tint, text } = getCourseColors(useAppTheme().colors, meeting);
-    const textProps = { color: text, allowFontScaling: false, numberOfLines: 1 };
-    const isFullWidth = laneCount === 1;
-    // The course code and the room take one line each.
-    const spareLineCount = Math.floor((height - 2 * VERTICAL_PADDING) / LINE_HEIGHT) - 2;
-    const room = formatRoom(classSession.buildingCode, classSession.room);
-    const frame = {
-        top,
-        height,
-        left: `${(100 * laneIndex) / laneCount}%`,
-        width: `${100 / laneCount}%`,
-    };
+export function MeetingBlock({ meeting, frame, onPress }) {
+    const { tint, text: color } = getCourseColors(useAppTheme().colors, meeting);
+    const isNarrow = frame.width < MIN_HORIZONTAL_TEXT_WIDTH;
+    const texts = selectTexts(meeting, frame).filter(({ lineCount }) => lineCount > 0);
 
     return (
         <Touchable
@@ -38,28 +61,24 @@ export function MeetingBlock({ meeting, top, height, laneIndex, laneCount, onPre
             onPress={onPress}
             style={[styles.frame, frame]}
         >
-            <View style={[styles.block, { backgroundColor: tint, borderLeftColor: text }]}>
-                <AppText
-                    {...textProps}
-                    numberOfLines={isFullWidth ? 1 : MAX_TITLE_LINE_COUNT}
-                    style={[styles.text, styles.code, isCancelled && styles.cancelled]}
-                >
-                    {classSession.courseCode}
-                </AppText>
-                {isFullWidth && spareLineCount > 0 && (
+            <View
+                style={[
+                    styles.block,
+                    isNarrow && styles.narrowBlock,
+                    { backgroundColor: tint, borderLeftColor: color },
+                ]}
+            >
+                {texts.map(({ text, lineCount, style }, index) => (
                     <AppText
-                        {...textProps}
-                        numberOfLines={Math.min(spareLineCount, MAX_TITLE_LINE_COUNT)}
-                        style={styles.text}
+                        key={index}
+                        color={color}
+                        allowFontScaling={false}
+                        numberOfLines={lineCount}
+                        style={[styles.text, style]}
                     >
-                        {classSession.title}
+                        {text}
                     </AppText>
-                )}
-                {isFullWidth && spareLineCount >= 0 && (
-                    <AppText {...textProps} style={[styles.text, styles.room]}>
-                        {isCancelled ? 'Cancelled' : room}
-                    </AppText>
-                )}
+                ))}
             </View>
         </Touchable>
     );
@@ -67,10 +86,12 @@ export function MeetingBlock({ meeting, top, height, laneIndex, laneCount, onPre
 
 MeetingBlock.propTypes = {
     meeting: meetingPropType.isRequired,
-    top: PropTypes.number.isRequired,
-    height: PropTypes.number.isRequired,
-    laneIndex: PropTypes.number.isRequired,
-    laneCount: PropTypes.number.isRequired,
+    frame: PropTypes.exact({
+        top: PropTypes.number.isRequired,
+        left: PropTypes.number.isRequired,
+        width: PropTypes.number.isRequired,
+        height: PropTypes.number.isRequired,
+    }).isRequired,
     onPress: PropTypes.func.isRequired,
 };
 
@@ -84,8 +105,11 @@ const styles = StyleSheet.create({
         borderRadius: radii.sm - 2,
         overflow: 'hidden',
     },
-    text: { fontSize: 11, lineHeight: LINE_HEIGHT },
+    narrowBlock: { alignItems: 'center', justifyContent: 'center', paddingLeft: 0 },
+    text: { fontSize: 10.5, lineHeight: LINE_HEIGHT },
     code: { fontFamily: fontFamilies.bold },
+    title: { fontFamily: fontFamilies.medium },
     cancelled: { textDecorationLine: 'line-through' },
-    room: { marginTop: 'auto', fontFamily: fontFamilies.semiBold },
+    rotated: { maxWidth: 200, transform: [{ rotate: '90deg' }] },
+    location: { marginTop: 'auto', fontFamily: fontFamilies.semiBold },
 });

@@ -5,13 +5,12 @@ import { Notice } from '../../components/Notice';
 import { Placeholder } from '../../components/Placeholder';
 import { QueryContent } from '../../components/QueryContent';
 import { QueryStatusBar } from '../../components/QueryStatusBar';
-import { Screen } from '../../components/Screen';
-import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { useAuthSession } from '../../hooks/useAuthSession';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSchedule } from '../../hooks/useSchedule';
 import { findDefaultTerm, listSelectableTerms } from '../../lib/terms';
-import { SchedulePlaceholder } from './SchedulePlaceholder';
+import { SignInPrompt } from '../auth/SignInPrompt';
+import { ScheduleFrame } from './ScheduleFrame';
 import { ScheduleSkeleton } from './ScheduleSkeleton';
 import { TermPicker } from './TermPicker';
 import { TermSchedule } from './TermSchedule';
@@ -27,13 +26,13 @@ export function StudentSchedule() {
 
     if (isSignInNeeded && !query.data) {
         return (
-            <SchedulePlaceholder
-                icon="time-outline"
-                title="Your sign-in has expired"
-                hint="Sign in again to see your classes."
-                actionLabel="Sign in"
-                onActionPress={openSignIn}
-            />
+            <ScheduleFrame>
+                <SignInPrompt
+                    icon="time-outline"
+                    title="Your sign-in has expired"
+                    hint="Sign in again to see your classes."
+                />
+            </ScheduleFrame>
         );
     }
 
@@ -52,36 +51,34 @@ export function StudentSchedule() {
     );
 
     return (
-        <Screen
-            title="Schedule"
+        <ScheduleFrame
+            onRefresh={isSignInNeeded ? openSignIn : query.refetch}
             headerActions={
                 term && (
                     <TermPicker terms={terms} selectedTerm={term} onSelect={setSelectedTermId} />
                 )
             }
         >
-            <ScreenScrollView onRefresh={isSignInNeeded ? openSignIn : query.refetch}>
-                {query.data && statusBar}
-                <QueryContent query={query} skeleton={<ScheduleSkeleton />} hasStatusBar={false}>
-                    {() =>
-                        term ? (
-                            <TermSchedule
-                                key={term.id}
-                                term={term}
-                                clock={clock}
-                                updateTime={query.dataUpdatedAt}
-                            />
-                        ) : (
-                            <Placeholder
-                                icon="calendar-outline"
-                                title="No schedule yet"
-                                hint="Your classes appear here once the university publishes the term."
-                            />
-                        )
-                    }
-                </QueryContent>
-            </ScreenScrollView>
-        </Screen>
+            {query.data && statusBar}
+            <QueryContent query={query} skeleton={<ScheduleSkeleton />} hasStatusBar={false}>
+                {() =>
+                    term ? (
+                        <TermSchedule
+                            key={term.id}
+                            term={term}
+                            clock={clock}
+                            updateTime={query.dataUpdatedAt}
+                        />
+                    ) : (
+                        <Placeholder
+                            icon="calendar-outline"
+                            title="No schedule yet"
+                            hint="Your classes appear here once the university publishes the term."
+                        />
+                    )
+                }
+            </QueryContent>
+        </ScheduleFrame>
     );
 }
 

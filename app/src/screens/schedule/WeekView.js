@@ -1,10 +1,10 @@
 import PropTypes from 'prop-types';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { isDateKeyInRange, listWeekDateKeys, shiftDateKey } from '../../lib/calendarDates';
 import { listMeetings } from '../../lib/classMeetings';
-import { getHourRange, listVisibleDateKeys } from '../../lib/weekGrid';
+import { getHourRange, getInitialDateKey, listVisibleDateKeys } from '../../lib/weekGrid';
 import { spacing } from '../../theme/tokens';
 import { DayButton } from './DayButton';
 import { DayColumn } from './DayColumn';
@@ -13,13 +13,18 @@ import { clockPropType, termPropType } from './propTypes';
 import { SwipeArea } from './SwipeArea';
 import { WeekNavigator } from './WeekNavigator';
 
+// The page margins, the hour labels and the grid's right padding.
+const NON_COLUMN_WIDTH = 2 * spacing.lg + HOUR_LABEL_WIDTH + spacing.xs;
+
 export function WeekView({ term, clock, dateKey, onDateChange, onDayPress, onMeetingPress }) {
     const { todayKey } = clock;
     const dateKeys = listVisibleDateKeys(dateKey, term.classSessions);
     const meetingsByDay = dateKeys.map(dayKey => listMeetings(term, dayKey));
     const hourRange = getHourRange(meetingsByDay.flat());
+    const columnWidth = (useWindowDimensions().width - NON_COLUMN_WIDTH) / dateKeys.length;
+    const initialDateKey = getInitialDateKey(term, todayKey);
     const canReturnToToday =
-        isDateKeyInRange(todayKey, term) && !listWeekDateKeys(dateKey).includes(todayKey);
+        isDateKeyInRange(todayKey, term) && !listWeekDateKeys(dateKey).includes(initialDateKey);
 
     return (
         <Card style={styles.card}>
@@ -27,7 +32,7 @@ export function WeekView({ term, clock, dateKey, onDateChange, onDayPress, onMee
                 term={term}
                 dateKey={dateKey}
                 displayedDateKeys={dateKeys}
-                todayKey={canReturnToToday ? todayKey : undefined}
+                todayKey={canReturnToToday ? initialDateKey : undefined}
                 onDateChange={onDateChange}
             />
             <View style={styles.columns}>
@@ -53,6 +58,7 @@ export function WeekView({ term, clock, dateKey, onDateChange, onDayPress, onMee
                             key={dayKey}
                             meetings={meetingsByDay[index]}
                             hourRange={hourRange}
+                            width={columnWidth}
                             isNoClassDate={term.noClassDates.includes(dayKey)}
                             clock={dayKey === todayKey ? clock : undefined}
                             onMeetingPress={onMeetingPress}
