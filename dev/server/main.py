@@ -15,6 +15,7 @@ from campus_guide.worker import run_worker
 from campus_guide_dev.app import create_dev_app
 from campus_guide_dev.database import prepare_database
 from campus_guide_dev.demo.loader import load_demo_university, refresh_demo_university
+from campus_guide_dev.fakes.logins import ROLE_BY_TEST_EMAIL, TEST_CODE
 
 
 @click.command()
@@ -41,6 +42,7 @@ def serve_development_api(host: str, port: int, public_url: str | None, should_r
     server = make_server(host, port, app, threaded=True)
     threading.Thread(target=server.serve_forever, daemon=True).start()
     click.echo(f"API and worker running at {public_url}")
+    click.echo(f"Test logins (code {TEST_CODE}): {', '.join(ROLE_BY_TEST_EMAIL)}")
     run_worker(app)
 
 
