@@ -44,7 +44,10 @@ def split_list(text: str) -> list[str]:
 def _parse_date_list(text: str) -> list[date]:
     # A comma before a bare year belongs to a date such as "Jan 11, 2027".
     items = split_list(re.sub(r",(?!\s*\d{4}\s*([,;|\n]|$))", ";", text))
-    return sorted({parse_date(item) for item in items})
+    try:
+        return sorted({parse_date(item) for item in items})
+    except ValueError as error:
+        raise ValueError(f"{error}, with semicolons between dates") from None
 
 
 def _parse_boolean(text: str) -> bool:
