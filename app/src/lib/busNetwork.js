@@ -2,6 +2,8 @@ import { getDistanceM, toCoordinates } from './geometry';
 
 const MAX_NEARBY_STOP_COUNT = 2;
 const MAX_NEARBY_DISTANCE_M = 800;
+const MAX_PARALLEL_LINE_COUNT = 3;
+const LINE_SPACING_DP = 5;
 
 export function findById(items, id) {
     return items?.find(item => item.id === id);
@@ -31,14 +33,21 @@ export function findNearbyStops(stops, coordinates) {
         .slice(0, MAX_NEARBY_STOP_COUNT);
 }
 
+/** Shifts each route sideways, so that routes on one street are drawn side by side. */
+function getLineOffsetDp(routeIndex, routeCount) {
+    const lineCount = Math.min(routeCount, MAX_PARALLEL_LINE_COUNT);
+    return ((routeIndex % lineCount) - (lineCount - 1) / 2) * LINE_SPACING_DP;
+}
+
 /** Returns the `lines` and `points` of a map overlay. A stop takes its first route's color. */
 export function buildRouteShapes(network, busRoutes, selectedStopId) {
     return {
-        lines: busRoutes.flatMap(busRoute =>
+        lines: busRoutes.flatMap((busRoute, routeIndex) =>
             listRoutePaths(busRoute).map((coordinates, index) => ({
                 id: `${busRoute.id}/${index}`,
                 coordinates,
                 color: busRoute.color,
+                offsetDp: getLineOffsetDp(routeIndex, busRoutes.length),
             })),
         ),
         points: listRouteStops(network, busRoutes).map(stop => ({

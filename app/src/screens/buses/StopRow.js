@@ -1,23 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { useIsLargeText } from '../../components/useIsLargeText';
 import { useStopArrivals } from '../../hooks/useLiveBuses';
-import { formatEta, formatLaterArrivals, formatSpokenEta } from '../../lib/busArrivals';
+import { formatLaterArrivals, formatSpokenEta } from '../../lib/busArrivals';
 import { listStopRoutes } from '../../lib/busNetwork';
 import { joinDetails } from '../../lib/text';
 import { networkPropType, stopPropType } from './busPropTypes';
 import { EtaText } from './EtaText';
 import { RouteBadge } from './RouteBadge';
 
+const MIN_WIDTH_FOR_TIMES_AND_ACTION = 360;
+
 /** A stop with its next arrivals. The badge is that of the first bus to arrive. */
 export function StopRow({ network, stop, detail, action }) {
     const navigation = useNavigation();
-    const isLargeText = useIsLargeText();
+    const { width } = useWindowDimensions();
+    const isStacked =
+        useIsLargeText() || (Boolean(action) && width < MIN_WIDTH_FOR_TIMES_AND_ACTION);
     const { arrivals, status } = useStopArrivals(stop.id, listStopRoutes(network, stop.id));
     const [nextArrival] = arrivals;
     const statusLabel = status.kind === 'live' ? null : status.label;
@@ -25,11 +29,23 @@ export function StopRow({ network, stop, detail, action }) {
         ({ busRoute, etaMinutes }) => `${busRoute.name} ${formatSpokenEta(etaMinutes)}`,
     );
 
+    const details = joinDetails([statusLabel ?? nextArrival.busRoute.name, detail]);
+    const laterTimes = formatLaterArrivals(arrivals);
+
+    const stackedSubtitle = nextArrival && (
+        <>
+            {`${details}\n`}
+            <EtaText arrival={nextArrival} variant="bodyStrong" />
+            {laterTimes && `, then ${laterTimes}`}
+        </>
+    );
     const times = nextArrival && (
         <View style={styles.times}>
             <EtaText arrival={nextArrival} variant="cardTitle" />
-            {arrivals.length > 1 && (
-                <AppText variant="secondary">{formatLaterArrivals(arrivals)}</AppText>
+            {laterTimes !== '' && (
+                <AppText variant="secondary" style={styles.laterTimes}>
+                    {laterTimes}
+                </AppText>
             )}
         </View>
     );
@@ -44,9 +60,8 @@ export function StopRow({ network, stop, detail, action }) {
                 )
             }
             title={stop.name}
-            subtitle={joinDetails([statusLabel ?? nextArrival.busRoute.name, detail])}
-            value={isLargeText && nextArrival ? formatEta(nextArrival.etaMinutes) : undefined}
-            trailing={isLargeText ? undefined : times}
+            subtitle={(isStacked && stackedSubtitle) || details}
+            trailing={isStacked ? undefined : times}
             action={action}
             aria-label={[stop.name, detail, statusLabel, ...spokenArrivals]
                 .filter(Boolean)
@@ -65,4 +80,5 @@ StopRow.propTypes = {
 
 const styles = StyleSheet.create({
     times: { alignItems: 'flex-end', maxWidth: '40%' },
+    laterTimes: { textAlign: 'right' },
 });

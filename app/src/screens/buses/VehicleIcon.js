@@ -46,7 +46,11 @@ export function VehicleIcon({ busRoute, heading, isStale, hasLabel }) {
                         {busRoute.shortName}
                     </AppText>
                 ) : (
-                    <Icon name={isStale ? 'time' : 'bus'} size={17} color={foregroundColor} />
+                    <Icon
+                        name={isStale ? 'time-outline' : 'bus'}
+                        size={17}
+                        color={foregroundColor}
+                    />
                 )}
             </View>
         </View>

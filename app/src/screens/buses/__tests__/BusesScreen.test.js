@@ -77,12 +77,13 @@ test('BusesScreen shows the three arrivals of a starred stop', async () => {
     expect(screen.getByText('8, 17 min')).toBeOnTheScreen();
 });
 
-test("BusesScreen keeps a starred stop's next arrival at 200% text size", async () => {
+test("BusesScreen puts a starred stop's arrivals below its name at 200% text size", async () => {
     setFontScale(2);
+    stubBusApi({ arrivals: [1, 8].map(etaMinutes => buildArrival({ etaMinutes })) });
 
     await renderScreen(BusesScreen, { stores });
 
-    expect(await screen.findByText('5 min')).toBeOnTheScreen();
+    expect(await screen.findByText('Blue Loop Due, then 8 min')).toBeOnTheScreen();
 });
 
 test('BusesScreen lists the stops near the user when location is already permitted', async () => {
