@@ -58,7 +58,7 @@ export function buildEvent(overrides) {
     };
 }
 
-export function buildAlbum(overrides) {
+function buildAlbum(overrides) {
     const photos = ['Quad', 'Library', 'Pier'].map(caption => ({
         id: caption.toLowerCase(),
         url: `https://images.example/${caption}.jpg`,

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -7,7 +7,9 @@ import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { tonePropType } from './propTypes';
 import { Touchable } from './Touchable';
-import { useIsLargeText } from './useIsLargeText';
+
+// The window width, per unit of font scale, that fits `title` and `value` on one line.
+const MIN_INLINE_VALUE_WIDTH = 350;
 
 /** `trailing` is part of the pressable area; `action` is a separate control beside it. */
 export function ListRow({
@@ -25,10 +27,11 @@ export function ListRow({
     disabled,
     ...containerProps
 }) {
-    const isLargeText = useIsLargeText();
+    const { width, fontScale } = useWindowDimensions();
+    const isValueStacked = width / fontScale < MIN_INLINE_VALUE_WIDTH;
     const Container = onPress ? Touchable : View;
     const valueText = value ? (
-        <AppText color="textSecondary" style={!isLargeText && styles.inlineValue}>
+        <AppText color="textSecondary" style={!isValueStacked && styles.inlineValue}>
             {value}
         </AppText>
     ) : null;
@@ -47,9 +50,9 @@ export function ListRow({
                         {title}
                     </AppText>
                     {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
-                    {isLargeText && valueText}
+                    {isValueStacked && valueText}
                 </View>
-                {!isLargeText && valueText}
+                {!isValueStacked && valueText}
                 {trailing}
                 {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
             </Container>

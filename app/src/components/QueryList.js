@@ -30,6 +30,8 @@ export function QueryList({
     const paddingBottom = useBottomInset() + spacing.lg;
     const refreshControl = useRefreshControl(query.refetch);
 
+    const retryFailedRequest = query.isFetchNextPageError ? query.fetchNextPage : query.refetch;
+
     function loadNextPage() {
         if (query.hasNextPage && !query.isFetchingNextPage) {
             query.fetchNextPage();
@@ -45,7 +47,10 @@ export function QueryList({
     }
     return (
         <>
-            <QueryStatusBar query={query} style={styles.statusBar} />
+            <QueryStatusBar
+                query={{ error: query.error, refetch: retryFailedRequest }}
+                style={styles.statusBar}
+            />
             <FlashList
                 data={items}
                 renderItem={itemInfo => (

@@ -10,9 +10,9 @@ export const tonePropType = PropTypes.oneOf(TONE_NAMES);
 export const queryPropType = PropTypes.shape({
     data: PropTypes.oneOfType([PropTypes.object, PropTypes.array]),
     error: PropTypes.instanceOf(Error),
-    isFetching: PropTypes.bool,
     refetch: PropTypes.func.isRequired,
     hasNextPage: PropTypes.bool,
     isFetchingNextPage: PropTypes.bool,
+    isFetchNextPageError: PropTypes.bool,
     fetchNextPage: PropTypes.func,
 });

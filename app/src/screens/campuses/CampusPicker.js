@@ -70,7 +70,12 @@ export function CampusPicker({ selectedCampusId, onSelect }) {
     }
 
     return (
-        <QueryContent query={campusesQuery} isCompact skeleton={<ListSkeleton rowCount={3} />}>
+        <QueryContent
+            query={campusesQuery}
+            subject="the campuses"
+            isCompact
+            skeleton={<ListSkeleton rowCount={3} />}
+        >
             {renderCampuses}
         </QueryContent>
     );

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconTile } from '../../components/IconTile';
 import { Touchable } from '../../components/Touchable';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { fontFamilies, spacing } from '../../theme/tokens';
 
 const TILES = [
@@ -28,7 +29,7 @@ export function FeatureTiles() {
     const { width: windowWidth, fontScale } = useWindowDimensions();
     const fittingColumnCount = Math.floor((windowWidth - spacing.md) / (LABEL_WIDTH * fontScale));
     const columnCount = Math.max(2, Math.min(MAX_COLUMN_COUNT, fittingColumnCount));
-    const tileSize = windowWidth < 360 ? 48 : 54;
+    const tileSize = useIsNarrowScreen() ? 48 : 54;
 
     return (
         <View style={styles.grid}>

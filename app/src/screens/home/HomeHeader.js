@@ -5,19 +5,20 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { RoundButton } from '../../components/RoundButton';
 import { useIsLargeText } from '../../components/useIsLargeText';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { Wordmark } from '../../components/Wordmark';
 import { useSelectedCampus } from '../../hooks/useSelectedCampus';
 import { spacing } from '../../theme/tokens';
 import { CampusSwitcherSheet } from '../campuses/CampusSwitcherSheet';
 
-const MIN_SINGLE_ROW_WIDTH = 360;
 const MIN_CHIP_ICON_WIDTH = 390;
 
 export function HomeHeader() {
     const navigation = useNavigation();
     const campus = useSelectedCampus();
     const { width: windowWidth } = useWindowDimensions();
-    const isSingleRow = !useIsLargeText() && windowWidth >= MIN_SINGLE_ROW_WIDTH;
+    const isNarrowScreen = useIsNarrowScreen();
+    const isSingleRow = !useIsLargeText() && !isNarrowScreen;
     const [isSheetVisible, setIsSheetVisible] = useState(false);
 
     const campusChip = (

@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Placeholder } from '../../components/Placeholder';
 import { Touchable } from '../../components/Touchable';
 import { useIsLargeText } from '../../components/useIsLargeText';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { useTemperatureUnits } from '../../hooks/useTemperatureUnits';
 import { formatHighAndLow, formatTemperature } from '../../lib/temperature';
 import { spacing } from '../../theme/tokens';
@@ -18,6 +19,7 @@ export function WeatherSummary({ readings, campusId }) {
     const navigation = useNavigation();
     const units = useTemperatureUnits();
     const isLargeText = useIsLargeText();
+    const isNarrowScreen = useIsNarrowScreen();
     const weather = readings.find(reading => reading.campusId === campusId);
     if (!weather) {
         return (
@@ -51,7 +53,7 @@ export function WeatherSummary({ readings, campusId }) {
                             {weather.attribution.text}
                         </AppText>
                     </View>
-                    {!isLargeText && <WeatherIcon reading={weather} size={40} />}
+                    {!isLargeText && !isNarrowScreen && <WeatherIcon reading={weather} size={40} />}
                 </View>
             </WeatherPanel>
         </Touchable>

@@ -34,6 +34,22 @@ test('NewsScreen loads the next page at the end of the list', async () => {
     expect(await screen.findByText('Library opens all night')).toBeOnTheScreen();
 });
 
+test('NewsScreen requests a failed next page again when Retry is pressed', async () => {
+    stubApi('GET /news', ({ request }) =>
+        request.url.includes('cursor')
+            ? new Response('', { status: 500 })
+            : buildPage([buildArticle()], 'second'),
+    );
+    await renderScreen(NewsScreen);
+    const retryButton = await screen.findByRole('button', { name: 'Retry' });
+    const requests = stubApi('GET /news', buildPage([secondArticle]));
+
+    fireEvent.press(retryButton);
+
+    expect(await screen.findByText('Library opens all night')).toBeOnTheScreen();
+    expect(requests.map(request => request.searchParams.cursor)).toEqual(['second']);
+});
+
 test('NewsScreen shows a newly published article after pull to refresh', async () => {
     await renderScreen(NewsScreen);
     await screen.findByText('Clock tower reopens');
