@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { getDistanceM } from '../lib/geometry';
-import { isFixAccurate } from '../lib/guidance';
+import { isFixAccurate } from '../lib/locationFixes';
 import { useLocationPermission } from './useLocationPermission';
 
 // Smaller movements keep the origin, so that GPS noise does not request new routes.

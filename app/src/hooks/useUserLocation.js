@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { isFixUsable } from '../lib/locationFixes';
 import { useIsAppActive } from './useIsAppActive';
 import { useIsScreenFocused } from './useIsScreenFocused';
 import { useLocationPermission } from './useLocationPermission';
@@ -29,6 +30,9 @@ export function useUserLocation({ onFix } = {}) {
         const timeoutId = setTimeout(() => setState(UNAVAILABLE), FIRST_FIX_TIMEOUT_MS);
         const pendingSubscription = location
             .watchFixes(fix => {
+                if (!isFixUsable(fix)) {
+                    return;
+                }
                 clearTimeout(timeoutId);
                 setState({ fix, isUnavailable: false });
                 notifyFix(fix);

@@ -1,5 +1,6 @@
 import { fetchWalkingRoute } from '../api/walkingRouteQueries';
 import { MINUTE_MS } from '../lib/dateTime';
+import { isFixUsable } from '../lib/locationFixes';
 import { toBuildingEndpoint } from '../lib/routeEndpoints';
 import { getWalkingMinutes } from '../lib/walkingTime';
 import { useApiClient } from './useApiClient';
@@ -23,6 +24,9 @@ export function useWalkingEstimate(building) {
         queryKey: ['walkingEstimate', building?.id, isStepFree],
         queryFn: async ({ signal }) => {
             const start = await location.getCurrentFix();
+            if (!isFixUsable(start)) {
+                return null;
+            }
             const request = { start, destination: toBuildingEndpoint(building), isStepFree };
             const walkingRoute = await fetchWalkingRoute(apiClient, request, signal);
             return { minutes: getWalkingMinutes(walkingRoute), distanceM: walkingRoute.distanceM };

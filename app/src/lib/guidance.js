@@ -1,9 +1,9 @@
 import { getDistanceM } from './geometry';
+import { isFixAccurate } from './locationFixes';
 import { measureLine, projectOntoSegments } from './measuredLine';
 
 const OFF_ROUTE_THRESHOLD_M = 40;
 const ARRIVAL_THRESHOLD_M = 20;
-const MAX_ACCURACY_M = 30;
 
 // A fix that is farther than this from the previous position needs a second fix to confirm it.
 const MAX_UNCONFIRMED_MOVE_M = 15;
@@ -17,10 +17,6 @@ const FINAL_APPROACH_M = 60;
 
 // A step is left again only after this much backward movement, so GPS noise cannot toggle it.
 const STEP_HYSTERESIS_M = 15;
-
-export function isFixAccurate(fix) {
-    return fix.accuracyM <= MAX_ACCURACY_M;
-}
 
 /** Returns the guidance state at the start of `walkingRoute`. */
 export function startGuidance(walkingRoute) {

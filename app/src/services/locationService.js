@@ -7,6 +7,8 @@ const WATCH_OPTIONS = {
     // Android would otherwise show its location settings dialog each time a watch starts.
     mayShowUserSettingsDialog: false,
 };
+const NEW_FIX_OPTIONS = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false };
+const RECENT_FIX_OPTIONS = { maxAge: 30_000, requiredAccuracy: 50 };
 
 function toPermission({ status, canAskAgain }) {
     return { status, canAskAgain };
@@ -28,12 +30,11 @@ export function createLocationService() {
         getPermission: async () => toPermission(await Location.getForegroundPermissionsAsync()),
         requestPermission: async () =>
             toPermission(await Location.requestForegroundPermissionsAsync()),
+        // A new fix can take seconds, so a recent one is used when the system has it.
         getCurrentFix: async () =>
             toFix(
-                await Location.getCurrentPositionAsync({
-                    accuracy: Location.Accuracy.High,
-                    mayShowUserSettingsDialog: false,
-                }),
+                (await Location.getLastKnownPositionAsync(RECENT_FIX_OPTIONS)) ??
+                    (await Location.getCurrentPositionAsync(NEW_FIX_OPTIONS)),
             ),
         /** Resolves to a subscription with `remove()`. Rejects without permission. */
         watchFixes: onFix =>

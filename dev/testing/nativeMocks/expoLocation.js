@@ -5,5 +5,6 @@ module.exports = {
     getForegroundPermissionsAsync: jest.fn(async () => UNDETERMINED_PERMISSION),
     requestForegroundPermissionsAsync: jest.fn(async () => UNDETERMINED_PERMISSION),
     getCurrentPositionAsync: jest.fn(() => new Promise(() => {})),
+    getLastKnownPositionAsync: jest.fn(async () => null),
     watchPositionAsync: jest.fn(async () => ({ remove: jest.fn() })),
 };

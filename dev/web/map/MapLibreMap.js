@@ -7,12 +7,15 @@ import { mapCanvasPropTypes } from '../../../app/src/services/mapCanvasPropTypes
 import { recordDisplayedRoute } from '../../fakes/displayedRoute';
 import { MapLibreContext } from './MapLibreContext';
 import { MapLibreMarker } from './MapLibreMarker';
+import { MapLibreSource } from './MapLibreSource';
+
+const EMPTY_SOURCE = { type: 'geojson', data: { type: 'FeatureCollection', features: [] } };
 
 function buildStyle(sources, backgroundColor) {
     const style = buildBackgroundStyle(backgroundColor);
     return {
         ...style,
-        sources: Object.fromEntries(sources.map(({ id, data }) => [id, { type: 'geojson', data }])),
+        sources: Object.fromEntries(sources.map(({ id }) => [id, EMPTY_SOURCE])),
         layers: [
             ...style.layers,
             ...sources.flatMap(({ id, layers }) => layers.map(layer => ({ ...layer, source: id }))),
@@ -69,16 +72,17 @@ export function MapLibreMap({
         newMap.once('style.load', () => setMap(newMap));
         // Screenshots and end-to-end tests wait for data-idle.
         const { dataset } = newMap.getContainer();
+        newMap.on('dataloading', () => (dataset.idle = 'false'));
         newMap.on('render', () => (dataset.idle = 'false'));
         newMap.on('idle', () => (dataset.idle = 'true'));
         return () => newMap.remove();
     }, []);
 
-    // setStyle compares the styles and updates only the sources and layers that changed.
     useEffect(() => {
-        map?.setStyle(buildStyle(sources, backgroundColor), { validate: false });
-        recordDisplayedRoute(sources);
-    }, [map, sources, backgroundColor]);
+        map?.setPaintProperty('background', 'background-color', backgroundColor);
+    }, [map, backgroundColor]);
+
+    useEffect(() => recordDisplayedRoute(sources), [sources]);
 
     useEffect(() => {
         const { center, zoom, bearing, durationMs, isLinear } = viewport;
@@ -89,6 +93,7 @@ export function MapLibreMap({
     return (
         <div ref={containerRef} data-testid="campus-map" style={containerStyle}>
             <MapLibreContext value={map}>
+                {map && sources.map(source => <MapLibreSource key={source.id} source={source} />)}
                 {map && renderMarkers({ Marker: MapLibreMarker, hasGlyphs: false })}
             </MapLibreContext>
         </div>

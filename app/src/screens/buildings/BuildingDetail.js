@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { QueryStatusBar } from '../../components/QueryStatusBar';
 import { SectionHeader } from '../../components/SectionHeader';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useBuilding } from '../../hooks/useBuilding';
 import { useFavoriteBuildings } from '../../hooks/useFavoriteBuildings';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -21,6 +22,7 @@ export function BuildingDetail({ buildingId, closeButton }) {
     const { isFavorite, toggleFavorite } = useFavoriteBuildings();
     const building = query.data;
     const estimate = useWalkingEstimate(building);
+    useAnnouncement(building?.name);
 
     if (query.error?.code === 'building_not_found' || !building) {
         return <MissingDetail query={query} subject="building" closeButton={closeButton} />;

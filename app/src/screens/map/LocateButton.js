@@ -5,6 +5,7 @@ import { useToast } from '../../components/ToastProvider';
 import { useLocationPermission } from '../../hooks/useLocationPermission';
 import { useServices } from '../../hooks/useServices';
 import { FIRST_FIX_TIMEOUT_MS } from '../../hooks/useUserLocation';
+import { isFixUsable } from '../../lib/locationFixes';
 import { coordinatesPropType } from './mapPropTypes';
 
 /** Resolves to null when the device fails or gives no fix within FIRST_FIX_TIMEOUT_MS. */
@@ -37,7 +38,7 @@ export function LocateButton({ userFix, onLocate }) {
         setIsLocating(true);
         const fix = userFix ?? (await waitForFix(location));
         setIsLocating(false);
-        if (fix) {
+        if (fix && isFixUsable(fix)) {
             onLocate(fix.coordinates);
         } else {
             showToast("Can't find your location");

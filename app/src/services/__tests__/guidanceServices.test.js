@@ -30,6 +30,14 @@ describe('locationService', () => {
         expect(onFix).toHaveBeenCalledWith({ coordinates: [-96, 38], accuracyM: 8 });
     });
 
+    it('uses a recent fix without waiting for a new one', async () => {
+        jest.mocked(Location.getLastKnownPositionAsync).mockResolvedValueOnce(
+            buildDeviceLocation(8),
+        );
+        expect((await createLocationService().getCurrentFix()).accuracyM).toBe(8);
+        expect(Location.getCurrentPositionAsync).not.toHaveBeenCalled();
+    });
+
     it('treats an unknown accuracy as the worst', async () => {
         jest.mocked(Location.getCurrentPositionAsync).mockResolvedValueOnce(
             buildDeviceLocation(null),

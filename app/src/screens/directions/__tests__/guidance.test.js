@@ -13,6 +13,7 @@ import {
     moveUser,
     pressControl,
 } from '../../../../../dev/testing/mapInteractions';
+import { setFontScale } from '../../../../../dev/testing/fontScale';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
 import { DirectionsScreen } from '../DirectionsScreen';
 
@@ -48,6 +49,13 @@ describe('turn-by-turn guidance', () => {
         const { services } = await startGuidance();
         moveUser(services, [0, 60]);
         expect(getBanner()).toHaveTextContent(/^40 mTurn right onto Library Lane/);
+    });
+
+    it('shows only the next turn at 200% text size', async () => {
+        setFontScale(2);
+        const { services } = await startGuidance();
+        moveUser(services, [0, 60]);
+        expect(getBanner()).toHaveTextContent('40 mTurn right onto Library Lane');
     });
 
     it('speaks each cue once along the route', async () => {

@@ -164,6 +164,14 @@ describe('route preview without a location', () => {
         expect(screen.getByRole('button', { name: /Science Hall/ })).toBeOnTheScreen();
     });
 
+    it('does not route from an approximate location', async () => {
+        const services = createMapServices();
+        services.location.moveTo(offsetCoordinates(900, 0), 3000);
+        await renderDirections({ services });
+        expect(await screen.findByText('Finding your location…')).toBeOnTheScreen();
+        expect(requests).toHaveLength(0);
+    });
+
     it('looks for the location again on Retry', async () => {
         await renderWithoutSignal();
         await pressControl('Retry');
