@@ -46,8 +46,8 @@ export function buildAreaSource({ footprints, parkingLots, selectedId }, mapColo
 }
 
 export function buildLineSource(lines, mapColors) {
-    const features = lines.map(({ id, coordinates, color }) =>
-        buildFeature('LineString', coordinates, { id, color }),
+    const features = lines.map(({ id, coordinates, color, offsetDp = 0 }) =>
+        buildFeature('LineString', coordinates, { id, color, offsetDp }),
     );
     const buildLayer = (id, color, casingWidth) => ({
         id,
@@ -55,6 +55,7 @@ export function buildLineSource(lines, mapColors) {
         layout: { 'line-cap': 'round', 'line-join': 'round' },
         paint: {
             'line-color': color,
+            'line-offset': ['get', 'offsetDp'],
             'line-width': interpolateZoom(13, 3.5 + casingWidth, 18, 8 + casingWidth),
         },
     });

@@ -41,7 +41,7 @@ export const mapCanvasPropTypes = {
 
 export const markerPropTypes = {
     coordinates: coordinatesPropType.isRequired,
-    /** A label hangs below its coordinates and ignores touches; other markers are centered. */
+    /** A label hangs below its coordinates; other markers are centered. None takes touches. */
     isLabel: PropTypes.bool,
     children: PropTypes.element.isRequired,
 };

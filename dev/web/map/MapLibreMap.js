@@ -35,11 +35,7 @@ export function MapLibreMap({
     const containerRef = useRef(null);
     const [map, setMap] = useState(null);
 
-    const handlePress = useEffectEvent(({ lngLat, originalEvent, target }) => {
-        if (originalEvent.target === target.getCanvas()) {
-            onPress(lngLat.toArray());
-        }
-    });
+    const handlePress = useEffectEvent(({ lngLat }) => onPress(lngLat.toArray()));
     const handleMove = useEffectEvent(({ originalEvent, target }) =>
         onViewportChange({
             center: target.getCenter().toArray(),

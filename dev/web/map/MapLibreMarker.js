@@ -6,7 +6,7 @@ import { MapLibreContext } from './MapLibreContext';
 
 function createMarker(isLabel) {
     const element = document.createElement('div');
-    element.style.pointerEvents = isLabel ? 'none' : 'auto';
+    element.style.pointerEvents = 'none';
     element.style.zIndex = isLabel ? '0' : '1';
     return new maplibregl.Marker({
         element,

@@ -39,6 +39,8 @@ export const overlayPropType = PropTypes.shape({
             id: PropTypes.string.isRequired,
             coordinates: PropTypes.arrayOf(coordinatesPropType).isRequired,
             color: PropTypes.string.isRequired,
+            /** Shifts the line to its right, so that lines on one street stay visible. */
+            offsetDp: PropTypes.number,
         }),
     ),
     points: PropTypes.arrayOf(

@@ -8,7 +8,7 @@ export function MapboxMarker({ coordinates, isLabel = false, children }) {
         <MarkerView
             coordinate={coordinates}
             anchor={isLabel ? TOP_ANCHOR : undefined}
-            pointerEvents={isLabel ? 'none' : 'auto'}
+            pointerEvents="none"
             // Mapbox draws selected markers above the others.
             isSelected={!isLabel}
             allowOverlap
