@@ -11,7 +11,8 @@ import { meetingPropType } from './propTypes';
 
 const LINE_HEIGHT = 13;
 const VERTICAL_PADDING = 3;
-const MIN_TITLE_WIDTH = 58;
+const MIN_ONE_LINE_CODE_WIDTH = 62;
+const MIN_TITLE_WIDTH = 56;
 const MIN_HORIZONTAL_TEXT_WIDTH = 36;
 
 /** Returns the texts that fit in frame, top to bottom, as { text, lineCount, style }. */
@@ -23,26 +24,28 @@ function selectTexts({ classSession, isCancelled }, { width, height }) {
 
     if (width < MIN_HORIZONTAL_TEXT_WIDTH) {
         const textLength = height - 2 * VERTICAL_PADDING;
-        const rotatedStyle = [codeStyle, styles.rotated, { width: textLength }];
+        const rotatedStyle = [
+            codeStyle,
+            styles.rotated,
+            { width: textLength, maxWidth: textLength },
+        ];
         return [{ text: courseCode, lineCount: 1, style: rotatedStyle }];
     }
-    if (width < MIN_TITLE_WIDTH) {
-        const locationLineCount = isCancelled ? 1 : 2;
-        return [
-            { text: courseCode, lineCount: 2, style: codeStyle },
-            {
-                text: location,
-                lineCount: Math.min(locationLineCount, lineCount - 2),
-                style: styles.location,
-            },
-        ];
-    }
-    const sectionLineCount = section && lineCount >= 5 ? 1 : 0;
+    const isWide = width >= MIN_ONE_LINE_CODE_WIDTH;
+    const codeLineCount = isWide ? 1 : 2;
+    const hasTitle = width >= MIN_TITLE_WIDTH;
+    const locationLineCount = Math.min(hasTitle || isCancelled ? 1 : 2, lineCount - codeLineCount);
+    const spareLineCount = lineCount - codeLineCount - locationLineCount;
+    const sectionLineCount = isWide && section && spareLineCount >= 3 ? 1 : 0;
     return [
-        { text: courseCode, lineCount: 1, style: codeStyle },
+        { text: courseCode, lineCount: codeLineCount, style: codeStyle },
         { text: `Sec ${section}`, lineCount: sectionLineCount },
-        { text: title, lineCount: lineCount - sectionLineCount - 2, style: styles.title },
-        { text: location, lineCount: Math.min(1, lineCount - 1), style: styles.location },
+        {
+            text: title,
+            lineCount: hasTitle ? spareLineCount - sectionLineCount : 0,
+            style: styles.title,
+        },
+        { text: location, lineCount: locationLineCount, style: styles.location },
     ];
 }
 
@@ -110,6 +113,6 @@ const styles = StyleSheet.create({
     code: { fontFamily: fontFamilies.bold },
     title: { fontFamily: fontFamilies.medium },
     cancelled: { textDecorationLine: 'line-through' },
-    rotated: { maxWidth: 200, transform: [{ rotate: '90deg' }] },
+    rotated: { transform: [{ rotate: '90deg' }] },
     location: { marginTop: 'auto', fontFamily: fontFamilies.semiBold },
 });

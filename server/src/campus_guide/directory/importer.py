@@ -4,7 +4,6 @@ from pathlib import Path
 from typing import Any
 
 from sqlalchemy import ARRAY, Text, all_, func, literal, select, text, update
-from sqlalchemy.dialects.postgresql import array_agg
 
 from campus_guide.auth.tokens import revoke_tokens_of_inactive_people
 from campus_guide.database import db
@@ -111,7 +110,7 @@ def _deactivate_people(person_types: set[PersonType], kept_ids: list[str]) -> in
 def _check_stored_emails(file_name: str, row_number_by_email: dict[str, int]) -> None:
     """Refuse an address that also belongs to a stored person whom the file leaves out."""
     duplicates = db.session.execute(
-        select(Person.email, array_agg(Person.id))
+        select(Person.email, func.array_agg(Person.id))
         .where(Person.email.is_not(None))
         .group_by(Person.email)
         .having(func.count() > 1)
