@@ -51,6 +51,7 @@ export default defineConfig({
     projects: [
         { name: 'accessibility', testMatch: '*.audit.js', use: scenarioOptions },
         { name: 'flows', testMatch: '*.spec.js' },
+        { name: 'benchmark', testMatch: '*.benchmark.js', timeout: 900_000 },
         {
             name: 'screenshots',
             testMatch: '*.capture.js',

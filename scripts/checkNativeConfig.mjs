@@ -26,16 +26,23 @@ const EXPECTED_IOS_USAGE_KEYS = [
     'NSLocationWhenInUseUsageDescription',
 ];
 
+// Expo applies the plugin of dev/phone's expo-dev-client to every workspace. It adds this key, and a
+// build phase that removes the key from release builds.
+const DEBUG_ONLY_USAGE_KEY = 'NSLocalNetworkUsageDescription';
+
 const readText = (...segments) => fs.readFileSync(path.join(...segments), 'utf8');
 
-function generateNativeProjects(projectDirectory) {
+function generateNativeProjects(temporaryDirectory) {
+    // As in the workspace, node_modules is in the parent, so only dependencies are autolinked.
+    const projectDirectory = path.join(temporaryDirectory, 'app');
     for (const fileName of ['app.config.js', 'assets', 'package.json']) {
         fs.cpSync(path.join(APP_DIRECTORY, fileName), path.join(projectDirectory, fileName), {
             recursive: true,
         });
     }
-    fs.symlinkSync(NODE_MODULES_DIRECTORY, path.join(projectDirectory, 'node_modules'));
+    fs.symlinkSync(NODE_MODULES_DIRECTORY, path.join(temporaryDirectory, 'node_modules'));
     runExpo(projectDirectory, ['prebuild', '--no-install']);
+    return projectDirectory;
 }
 
 function readLibraryManifests() {
@@ -69,7 +76,7 @@ function checkIosProject(projectDirectory) {
     const infoPlist = readText(projectDirectory, 'ios/CampusGuide/Info.plist');
     const usageStrings = [
         ...infoPlist.matchAll(/<key>(\w+UsageDescription)<\/key>\s*<string>(.*?)<\/string>/g),
-    ];
+    ].filter(([, key]) => key !== DEBUG_ONLY_USAGE_KEY);
     const usageKeys = usageStrings.map(([, key]) => key).sort();
     console.log(`iOS usage strings: ${usageKeys.join(', ')}`);
     assert.deepEqual(usageKeys, EXPECTED_IOS_USAGE_KEYS);
@@ -77,6 +84,9 @@ function checkIosProject(projectDirectory) {
         assert.match(text, /^Campus Guide /, `${key} has a library's default text: '${text}'`);
     }
     assert.match(infoPlist, /<string>campusguide<\/string>/);
+
+    const xcodeProject = readText(projectDirectory, 'ios/CampusGuide.xcodeproj/project.pbxproj');
+    assert.match(xcodeProject, /Strip Local Network Keys for Release/);
 
     const entitlements = readText(projectDirectory, 'ios/CampusGuide/CampusGuide.entitlements');
     assert.match(entitlements, /aps-environment/);
@@ -92,8 +102,8 @@ function checkReleaseRejectsHttp() {
 }
 
 checkReleaseRejectsHttp();
-await withTemporaryDirectory(projectDirectory => {
-    generateNativeProjects(projectDirectory);
+await withTemporaryDirectory(temporaryDirectory => {
+    const projectDirectory = generateNativeProjects(temporaryDirectory);
     checkAndroidProject(projectDirectory);
     checkIosProject(projectDirectory);
 });

@@ -8,11 +8,9 @@ import path from 'node:path';
 import { EXPO_ENVIRONMENT } from './expoCli.mjs';
 import { PYTHON_PATH, ROOT_DIRECTORY } from './paths.mjs';
 
-const {
-    DEV_API_PORT: apiPort = '5050',
-    DEV_PHONE_PORT: phonePort = '8081',
-    DEV_PREVIEW_PORT: previewPort = '8082',
-} = process.env;
+const apiPort = process.env.DEV_API_PORT ?? '5050';
+const phonePort = process.env.DEV_PHONE_PORT ?? '8081';
+const previewPort = process.env.DEV_PREVIEW_PORT ?? '8082';
 
 function findLanAddress() {
     const addresses = Object.values(os.networkInterfaces()).flat();

@@ -2,7 +2,6 @@ import { useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { controlGroups, runControl } from '../controls';
-import './PreviewShell.css';
 
 const PHONE_OUTER_HEIGHT = 900;
 

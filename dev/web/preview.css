@@ -1,3 +1,8 @@
+/* Phones have overlay scrollbars, which take no width from the layout. */
+div {
+    scrollbar-width: none;
+}
+
 .shell {
     display: flex;
     flex: 1;
@@ -52,7 +57,8 @@
 }
 
 .controls {
-    width: 400px;
+    width: 560px;
+    color-scheme: dark;
     max-height: 96vh;
     overflow-y: auto;
 }
