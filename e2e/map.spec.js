@@ -7,6 +7,9 @@ import {
     waitForWalkingRoute,
 } from './support/map';
 
+// Rendering every frame of the following camera in software would delay the timers under test.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 // The label ignores pointer events, so the click reaches the building's footprint under it.

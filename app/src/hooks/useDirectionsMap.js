@@ -22,18 +22,22 @@ export function useDirectionsMap({ destinationCoordinates, walkingRoute, guidanc
             ? { fitCoordinates: [...walkingRoute.line, destinationCoordinates] }
             : destinationCoordinates && buildCloseUpCamera(destinationCoordinates);
     }, [step, walkingRoute, destinationCoordinates]);
+    // These fields, unlike `guidance` itself, are unchanged by a fix at the same position.
+    const { line, progressM, coordinates, distanceFromRouteM } = guidance ?? {};
     const guidanceCamera = useMemo(
-        () => guidance && (heldCamera ?? buildFollowCamera(guidance)),
-        [guidance, heldCamera],
+        () =>
+            line &&
+            (heldCamera ?? buildFollowCamera({ line, progressM, coordinates, distanceFromRouteM })),
+        [heldCamera, line, progressM, coordinates, distanceFromRouteM],
     );
 
     const overlay = useMemo(() => {
-        if (guidance) {
-            return buildGuidanceOverlay(guidance, colors.map);
+        if (line) {
+            return buildGuidanceOverlay({ line, progressM }, colors.map);
         }
         const stepCoordinates = step && toCoordinates(step);
         return walkingRoute && buildPreviewOverlay(walkingRoute, stepCoordinates, colors.map);
-    }, [guidance, walkingRoute, step, colors]);
+    }, [line, progressM, walkingRoute, step, colors]);
 
     return {
         camera: guidanceCamera ?? previewCamera,
@@ -42,7 +46,7 @@ export function useDirectionsMap({ destinationCoordinates, walkingRoute, guidanc
         isFollowing: heldCamera === null,
         toggleStep: newStep => setFocusedStep(newStep === step ? null : newStep),
         holdCamera: () => setHeldCamera(guidanceCamera),
-        showOverview: () => setHeldCamera({ fitCoordinates: guidance.line.coordinates }),
+        showOverview: () => setHeldCamera({ fitCoordinates: line.coordinates }),
         resumeFollowing: () => setHeldCamera(null),
     };
 }
