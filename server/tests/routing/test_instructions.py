@@ -114,6 +114,14 @@ def test_steps_use_building_as_landmark_on_unnamed_path(osm, main_path, find_rou
     assert list_texts(find_route(SOUTH, WEST))[1] == "Turn left at Main Library"
 
 
+def test_steps_prefer_destination_to_its_neighbor_as_landmark(osm, main_path, find_route):
+    osm.add_path(CENTER, (-25, 0))
+    osm.add_building(-45, -10, name="Gymnasium")
+    osm.add_building(5, 5, name="Main Library")
+
+    assert list_texts(find_route(SOUTH, "Gymnasium"))[1] == "Turn left toward Gymnasium"
+
+
 def test_steps_point_toward_next_landmark(osm, main_path, find_route):
     osm.add_path(CENTER, WEST)
     osm.add_building(-120, -10, name="Gymnasium")

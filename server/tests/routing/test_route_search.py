@@ -73,6 +73,13 @@ def test_find_route_ignores_disconnected_fragment(osm, find_route):
     assert list_points(find_route((105, 29), (400, 0)))[1] == (105, 0)
 
 
+def test_find_route_does_not_start_on_upper_floor(osm, find_route):
+    osm.add_path((0, 0), (100, 0))
+    osm.add_path((0, 0), (0, 20), (50, 20), level="4")
+
+    assert list_points(find_route((50, 19), (100, 0)))[1] == (50, 0)
+
+
 def test_find_route_accepts_origin_499_m_from_path(osm, find_route):
     osm.add_path((0, 0), (100, 0))
 

@@ -40,8 +40,8 @@ def extract_paths(extract: OsmExtract) -> PathData:
         node_ids=np.array(list(node_indexes), dtype=np.int64),
         node_locations=np.array(extract.get_locations(node_indexes)),
         node_flags=node_flags,
-        segment_nodes=np.array(segment_nodes, dtype=np.int64),
-        segment_attributes=np.array(segment_attributes, dtype=np.int64),
+        segment_nodes=np.array(segment_nodes, dtype=np.int32),
+        segment_attributes=np.array(segment_attributes, dtype=np.int32),
         attributes=list(attribute_indexes),
     )
 

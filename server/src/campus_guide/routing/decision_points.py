@@ -91,9 +91,9 @@ def _is_turn(network: PathNetwork, previous: Section, section: Section) -> bool:
     if angle < MIN_TURN_ANGLE:
         return False
     branch_angles = [
-        abs(calculate_turn_angle(arrival_bearing, bearings[branch.arc]))
-        for branch in network.outgoing_arcs[network.arc_start_nodes[section.arc]]
-        if branch.arc not in (section.arc, previous.arc ^ 1)
+        abs(calculate_turn_angle(arrival_bearing, bearings[arc]))
+        for arc in network.get_outgoing_arcs(network.arc_start_nodes[section.arc])
+        if arc not in (section.arc, previous.arc ^ 1)
     ]
     return bool(branch_angles) and (
         angle >= MIN_FULL_TURN_ANGLE or min(branch_angles) <= angle + COMPETING_BRANCH_MARGIN

@@ -66,7 +66,7 @@ def build_edge_lists(campus_paths: Sequence[PathData]) -> list[EdgeList]:
 def label_components(node_pairs: IndexArray, node_count: int) -> NDArray[np.int32]:
     """Return each node's connected component in the undirected graph of `node_pairs`."""
     graph = coo_array(
-        (np.ones(len(node_pairs)), (node_pairs[:, 0], node_pairs[:, 1])),
+        (np.ones(len(node_pairs), dtype=np.bool_), (node_pairs[:, 0], node_pairs[:, 1])),
         shape=(node_count, node_count),
     )
     return connected_components(graph, directed=False)[1]
@@ -100,7 +100,7 @@ def _mark_unique_segments(paths: PathData) -> NDArray[np.bool_]:
 
     Stairs often share their nodes with the outline of a plaza, which must not hide them.
     """
-    keys = paths.segment_nodes.min(axis=1) * len(paths.node_ids) + paths.segment_nodes.max(axis=1)
+    keys = np.ravel_multi_index(tuple(np.sort(paths.segment_nodes).T), (len(paths.node_ids),) * 2)
     is_step_free = np.array([attributes.is_step_free for attributes in paths.attributes])
     order = np.argsort(is_step_free[paths.segment_attributes], kind="stable")
     is_unique = np.zeros(len(keys), dtype=np.bool_)

@@ -97,7 +97,7 @@ def _find_dead_ends(
             (2 * edge + 1, network.edge_lengths_m[edge], network.first_points[edge + 1] - 1),
         ]
         for arc, offset_m, point_index in edge_ends:
-            if len(network.outgoing_arcs[network.arc_start_nodes[arc]]) == 1:
+            if network.node_degrees[network.arc_start_nodes[arc]] == 1:
                 east, north = network.points[point_index].tolist()
                 distance_m = outline.distance(shapely.Point(east, north))
                 dead_ends.append(EdgePosition(edge, offset_m, (east, north), distance_m))

@@ -24,6 +24,7 @@ from campus_guide.routing.route_line import RouteLine, Section
 
 # A name that the route follows for less than this distance is not worth saying.
 MIN_NAMED_DISTANCE_M = 15
+FINAL_APPROACH_M = 50
 COMPASS_DIRECTIONS = (
     *("north", "northeast", "east", "southeast"),
     *("south", "southwest", "west", "northwest"),
@@ -60,10 +61,12 @@ def build_instructions(
         *(_find_landmark(network, node_landmarks, line, point) for point in points),
         destination.name if destination else None,
     ]
+    # Near the end, "toward" the destination says more than "at" one of its neighbors.
+    if destination and points and line.length_m - legs[-1][0].start_m <= FINAL_APPROACH_M:
+        landmarks[-2] = None
 
-    heading = _describe_heading(line, origin_name)
-    way = f" on {street_names[0]}" if street_names[0] else _describe_target(*landmarks[:2])
-    instructions = [Instruction(heading + way, Maneuver.DEPART, 0)]
+    departure_text = _describe_departure(line, origin_name, street_names[0], landmarks[1])
+    instructions = [Instruction(departure_text, Maneuver.DEPART, 0)]
 
     for index, point in enumerate(points, start=1):
         if point.kind == DecisionKind.TURN:
@@ -98,11 +101,16 @@ def _find_landmark(
     return node_landmarks.get(network.arc_start_nodes[line.sections[point.first_section].arc])
 
 
-def _describe_heading(line: RouteLine, origin_name: str | None) -> str:
+def _describe_departure(
+    line: RouteLine, origin_name: str | None, street_name: str, next_landmark: str | None
+) -> str:
     start_m = get_departure_distance(line)
     bearing = line.measure_bearing(start_m, start_m + BEARING_DISTANCE_M)
     direction = COMPASS_DIRECTIONS[round(bearing / 45) % len(COMPASS_DIRECTIONS)]
-    return f"Leave {origin_name} and head {direction}" if origin_name else f"Head {direction}"
+    street = f" on {street_name}" if street_name else ""
+    if origin_name:
+        return f"Leave {origin_name} and head {direction}{street}"
+    return f"Head {direction}{street or _describe_target(None, next_landmark)}"
 
 
 def _describe_turn(line: RouteLine, point: DecisionPoint, street: str, landmark: str) -> str:

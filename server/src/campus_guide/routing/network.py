@@ -5,9 +5,10 @@ Each edge is two directed arcs: arc `2 * edge` follows the order of the edge's p
 """
 
 from array import array
-from typing import NamedTuple
+from collections.abc import Sequence
 
 import numpy as np
+from numpy.typing import NDArray
 
 from campus_guide.routing.cost_bounds import CostBounds
 from campus_guide.routing.edges import EdgeList
@@ -33,13 +34,6 @@ INDOOR_COST_FACTOR = 1.3
 BEARING_DISTANCE_M = 10
 
 
-class OutgoingArc(NamedTuple):
-    arc: int
-    end_node: int
-    cost: float
-    is_step_free: bool
-
-
 class PathNetwork:
     """Values that a request reads one at a time are in `array`s: as compact as NumPy arrays, and
     several times faster to index.
@@ -62,12 +56,21 @@ class PathNetwork:
         self.arc_start_nodes = array("i", edges.nodes.ravel())
         self.arc_bearings = array("d", self._measure_bearings(start_distances_m, end_distances_m))
 
-        edge_costs = [
-            length_m * get_cost_factor(attributes)
-            for length_m, attributes in zip(self.edge_lengths_m, edges.attributes, strict=True)
-        ]
-        self.outgoing_arcs = self._build_outgoing_arcs(edge_costs)
-        self.cost_bounds = CostBounds(edges.nodes, np.array(edge_costs), self.node_count)
+        start_nodes = edges.nodes.ravel()
+        self.node_degrees = array("i", np.bincount(start_nodes))
+        self._arcs_by_start_node = array("i", np.argsort(start_nodes, kind="stable"))
+        self._first_arcs = array("i", np.append(0, np.cumsum(self.node_degrees)))
+
+        cost_factors = np.array([get_cost_factor(attributes) for attributes in edges.attributes])
+        edge_costs = (end_distances_m - start_distances_m) * cost_factors
+        self.arc_costs = array("d", edge_costs.repeat(2))
+        self.step_free_arc_costs = array(
+            "d", np.where(_mark_step_free_arcs(edges), self.arc_costs, np.inf)
+        )
+        self.cost_bounds = CostBounds(edges.nodes, edge_costs, self.node_count)
+
+    def get_outgoing_arcs(self, node: int) -> Sequence[int]:
+        return self._arcs_by_start_node[self._first_arcs[node] : self._first_arcs[node + 1]]
 
     def interpolate_point(self, edge: int, offset_m: float) -> PlanePoint:
         """Return the point at `offset_m` along `edge`."""
@@ -76,21 +79,6 @@ class PathNetwork:
         return interpolate_polyline(
             self.points[first:end].tolist(), distances_m, distances_m[0] + offset_m
         )
-
-    def _build_outgoing_arcs(self, edge_costs: list[float]) -> list[list[OutgoingArc]]:
-        outgoing_arcs: list[list[OutgoingArc]] = [[] for _ in range(self.node_count)]
-        for arc, start_node in enumerate(self.arc_start_nodes):
-            end_node = self.arc_start_nodes[arc ^ 1]
-            is_step_free = self.edge_attributes[arc // 2].is_step_free
-            outgoing_arcs[start_node].append(
-                OutgoingArc(
-                    arc=arc,
-                    end_node=end_node,
-                    cost=edge_costs[arc // 2],
-                    is_step_free=is_step_free and end_node not in self.wheelchair_barrier_nodes,
-                )
-            )
-        return outgoing_arcs
 
     def _measure_bearings(self, starts_m: FloatArray, ends_m: FloatArray) -> FloatArray:
         """Return the bearing at which each arc leaves its start node."""
@@ -104,6 +92,13 @@ class PathNetwork:
         )
         bearings: FloatArray = np.degrees(np.arctan2(east_m, north_m))
         return bearings
+
+
+def _mark_step_free_arcs(edges: EdgeList) -> NDArray[np.bool_]:
+    is_step_free_edge = np.array([attributes.is_step_free for attributes in edges.attributes])
+    end_node_flags = edges.node_flags[edges.nodes[:, ::-1].ravel()]
+    is_open_end = end_node_flags & NodeFlag.WHEELCHAIR_BARRIER == 0
+    return np.asarray(is_step_free_edge.repeat(2) & is_open_end)
 
 
 def _find_flagged_nodes(edges: EdgeList, flag: NodeFlag) -> set[int]:

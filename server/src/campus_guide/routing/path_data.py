@@ -5,15 +5,13 @@ import json
 from collections.abc import Sequence
 from dataclasses import dataclass
 from enum import IntEnum, IntFlag
-from typing import NamedTuple
+from typing import Any, NamedTuple
 
 import numpy as np
 from numpy.typing import NDArray
 
 FloatArray = NDArray[np.float64]
-IndexArray = NDArray[np.int64]
-
-COORDINATE_UNITS_PER_DEGREE = 10_000_000
+IndexArray = NDArray[np.integer[Any]]
 
 
 class WayKind(IntEnum):
@@ -90,12 +88,7 @@ def merge_path_data(campus_paths: Sequence[PathData]) -> PathData:
     """
     node_ids = np.concatenate([paths.node_ids for paths in campus_paths])
     node_locations = np.concatenate([paths.node_locations for paths in campus_paths])
-    node_keys = np.column_stack(
-        [node_ids, np.rint(node_locations * COORDINATE_UNITS_PER_DEGREE).astype(np.int64)]
-    )
-    _, kept_nodes, merged_indexes = np.unique(
-        node_keys, axis=0, return_index=True, return_inverse=True
-    )
+    kept_nodes, merged_indexes = _find_unique_nodes(node_ids, node_locations)
 
     segment_nodes, segment_attributes = [], []
     attributes: list[WayAttributes] = []
@@ -114,3 +107,14 @@ def merge_path_data(campus_paths: Sequence[PathData]) -> PathData:
         segment_attributes=np.concatenate(segment_attributes),
         attributes=attributes,
     )
+
+
+def _find_unique_nodes(ids: IndexArray, locations: FloatArray) -> tuple[IndexArray, IndexArray]:
+    """Return the indexes of the distinct nodes, and each node's position among them."""
+    columns = (ids, *locations.T)
+    order = np.lexsort(columns)
+    is_first = np.ones(len(order), dtype=np.bool_)
+    is_first[1:] = np.any([np.diff(column[order]) != 0 for column in columns], axis=0)
+    positions = np.empty(len(order), dtype=np.int32)
+    positions[order] = is_first.cumsum() - 1
+    return order[is_first], positions

@@ -3,6 +3,8 @@
 import math
 import threading
 import time
+from collections.abc import Sequence
+from concurrent.futures import ThreadPoolExecutor
 from uuid import UUID
 
 import shapely
@@ -24,6 +26,9 @@ from campus_guide.routing.router import Router
 
 # Reading the revision takes as long as a route, so a busy process does not do it every time.
 REVISION_CHECK_INTERVAL_S = 1
+# The C allocator keeps freed memory per thread, so each build on another thread would add to
+# the process's size. Builds on one thread reuse it.
+BUILD_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="router-build")
 
 
 class RouterCache:
@@ -49,12 +54,16 @@ class RouterCache:
 
 
 def load_router() -> Router:
-    path_data = db.session.scalars(select(OsmImport.path_data).order_by(OsmImport.campus_id))
-    campus_paths = [deserialize_path_data(content) for content in path_data]
+    path_data = db.session.scalars(select(OsmImport.path_data).order_by(OsmImport.campus_id)).all()
     buildings = db.session.execute(
         select(Building, Footprint).outerjoin(Footprint).order_by(Building.id)
     )
-    return Router(campus_paths, [_build_site(*row) for row in buildings])
+    sites = [_build_site(*row) for row in buildings]
+    return BUILD_EXECUTOR.submit(_build_router, path_data, sites).result()
+
+
+def _build_router(path_data: Sequence[bytes], sites: Sequence[BuildingSite]) -> Router:
+    return Router([deserialize_path_data(content) for content in path_data], sites)
 
 
 def _build_site(building: Building, footprint: Footprint | None) -> BuildingSite:

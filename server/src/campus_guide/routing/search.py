@@ -59,6 +59,7 @@ def _search_graph(
     remaining_costs = network.cost_bounds.estimate_remaining_costs(
         {node: target.cost for node, target in targets.items()}
     )
+    arc_costs = network.step_free_arc_costs if is_step_free else network.arc_costs
     costs = {node: source.cost for node, source in sources.items()}
     incoming_arcs: dict[int, int] = {}
     queue = [(cost + remaining_costs[node], cost, node) for node, cost in costs.items()]
@@ -73,11 +74,9 @@ def _search_graph(
             continue
         if node in targets and cost + targets[node].cost < best_cost:
             best_cost, best_node = cost + targets[node].cost, node
-        for arc, next_node, arc_cost, is_arc_step_free in network.outgoing_arcs[node]:
-            next_cost = cost + arc_cost
-            if next_cost < costs.get(next_node, math.inf) and (
-                is_arc_step_free or not is_step_free
-            ):
+        for arc in network.get_outgoing_arcs(node):
+            next_node, next_cost = network.arc_start_nodes[arc ^ 1], cost + arc_costs[arc]
+            if next_cost < costs.get(next_node, math.inf):
                 costs[next_node] = next_cost
                 incoming_arcs[next_node] = arc
                 heappush(queue, (next_cost + remaining_costs[next_node], next_cost, next_node))

@@ -33,9 +33,12 @@ class EdgeIndex:
         self._network = network
         point_counts = np.diff(network.first_points)
         point_edges = np.repeat(np.arange(len(point_counts)), point_counts)
-        self._tree = shapely.STRtree(
-            np.asarray(shapely.linestrings(network.points, indices=point_edges))
-        )
+        lines = np.asarray(shapely.linestrings(network.points, indices=point_edges))
+        # A position has no floor, so it never snaps to a corridor, which may be far above it.
+        is_indoor = np.array([attributes.is_indoor for attributes in network.edge_attributes])
+        if not is_indoor.all():
+            lines[is_indoor] = None
+        self._tree = shapely.STRtree(lines)
         self._is_step_free_edge = _mark_step_free_edges(network)
         self._west, self._south = network.points.min(axis=0).tolist()
         self._east, self._north = network.points.max(axis=0).tolist()
