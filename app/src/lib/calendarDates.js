@@ -1,6 +1,9 @@
 // Arithmetic on date keys ("2027-01-11"). A date key names a calendar day, not an instant, so the
 // results do not depend on the device's time zone.
-import { addDays, format, getISODay, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
 
 export const WEEKDAY_CODES = ['MO', 'TU', 'WE', 'TH', 'FR', 'SA', 'SU'];
 

@@ -1,6 +1,6 @@
 // A class session is a weekly pattern. A meeting is one dated occurrence of it:
 // { classSession, dateKey, startTime, endTime, isCancelled }, with times in epoch milliseconds.
-import { fromZonedTime } from 'date-fns-tz';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 
 import { getWeekdayCode, isDateKeyInRange, shiftDateKey } from './calendarDates';
 import { getDateKey, MINUTE_MS } from './dateTime';

@@ -7,7 +7,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useContactActions } from '../../hooks/useContactActions';
 import { formatRoom } from '../../lib/classSessionText';
 import { joinDetails } from '../../lib/text';
-import { instructorPropType } from './propTypes';
+import { personPropType } from '../directory/propTypes';
 
 function InstructorRows({ instructor, onOfficePress }) {
     const { callPhone, sendEmail } = useContactActions();
@@ -54,7 +54,7 @@ function InstructorRows({ instructor, onOfficePress }) {
 }
 
 InstructorRows.propTypes = {
-    instructor: instructorPropType.isRequired,
+    instructor: personPropType.isRequired,
     onOfficePress: PropTypes.func.isRequired,
 };
 
@@ -72,6 +72,6 @@ export function InstructorSection({ instructor, onOfficePress }) {
 }
 
 InstructorSection.propTypes = {
-    instructor: instructorPropType,
+    instructor: personPropType,
     onOfficePress: PropTypes.func.isRequired,
 };

@@ -1,15 +1,6 @@
 import PropTypes from 'prop-types';
 
-export const instructorPropType = PropTypes.shape({
-    name: PropTypes.string.isRequired,
-    title: PropTypes.string.isRequired,
-    department: PropTypes.string.isRequired,
-    email: PropTypes.string,
-    phone: PropTypes.string,
-    officeBuildingId: PropTypes.string,
-    officeBuildingName: PropTypes.string,
-    officeRoom: PropTypes.string,
-});
+import { personPropType } from '../directory/propTypes';
 
 export const classSessionPropType = PropTypes.shape({
     id: PropTypes.string.isRequired,
@@ -26,7 +17,7 @@ export const classSessionPropType = PropTypes.shape({
     buildingName: PropTypes.string,
     buildingCode: PropTypes.string,
     room: PropTypes.string.isRequired,
-    instructor: instructorPropType,
+    instructor: personPropType,
     startDate: PropTypes.string.isRequired,
     endDate: PropTypes.string.isRequired,
     cancelledDates: PropTypes.arrayOf(PropTypes.string).isRequired,
