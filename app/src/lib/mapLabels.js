@@ -6,7 +6,7 @@ import { projectToScreen } from './mapCamera';
 export const LABEL_FONT_SIZE = 11;
 export const LABEL_LINE_HEIGHT = 13;
 export const LABEL_TOP_OFFSET = 8;
-export const MIN_LABEL_ZOOM = 14;
+export const MIN_LABEL_ZOOM = 13;
 export const MIN_NAME_ZOOM = 15.5;
 
 const MAX_LABEL_COUNT = 40;

@@ -24,9 +24,9 @@ export function getCoordinatesAtOffset({ coordinates, offsetsM }, offsetM) {
     return interpolateCoordinates(coordinates[startIndex], coordinates[endIndex], fraction);
 }
 
-/** Returns the bearing of the chord that covers `spanM` of the line from `offsetM`. */
+/** Returns the bearing of the chord that covers `spanM` of the line around `offsetM`. */
 export function getBearingAtOffset(line, offsetM, spanM) {
-    const startOffsetM = Math.min(offsetM, line.lengthM - spanM);
+    const startOffsetM = Math.max(0, Math.min(offsetM - spanM / 2, line.lengthM - spanM));
     return getBearing(
         getCoordinatesAtOffset(line, startOffsetM),
         getCoordinatesAtOffset(line, startOffsetM + spanM),

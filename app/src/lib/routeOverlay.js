@@ -1,7 +1,7 @@
 import { getBearingAtOffset, getCoordinatesAtOffset, splitLine } from './measuredLine';
 
 const FOLLOW_ZOOM = 17;
-const BEARING_SPAN_M = 20;
+const BEARING_SPAN_M = 16;
 
 // Within this distance the user is drawn on the route, which hides GPS noise.
 const SNAP_DISTANCE_M = 10;
