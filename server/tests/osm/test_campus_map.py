@@ -53,6 +53,13 @@ def test_get_campus_map_lists_features_in_drawing_order(osm, list_features):
     assert list_kinds(list_features()) == ["green", "path", "building"]
 
 
+def test_get_campus_map_does_not_draw_island_of_clipped_lake_as_water(osm, list_features):
+    shore_id, island_id = osm.add_way((0, 0), (0, 200)), osm.add_way(*build_square(50, 50))
+    osm.add_multipolygon([shore_id], [island_id], natural="water")
+
+    assert list_features() == []
+
+
 def test_get_campus_map_links_footprint_to_building(osm, list_features):
     building_id = osm.add_building(0, 0, name="Library")
 

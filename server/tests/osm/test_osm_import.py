@@ -109,8 +109,9 @@ def test_import_osm_skips_indoor_room(osm, import_osm, client):
 
 def test_import_osm_assembles_multipolygon_building(osm, import_osm, client):
     outline = build_square(0, 0, 60)
-    rings = [outline[:5], outline[4:], build_square(20, 20)]
-    osm.add_multipolygon([osm.add_way(*ring) for ring in rings], building="yes", name="Cloister")
+    outer_way_ids = [osm.add_way(*outline[:5]), osm.add_way(*outline[4:])]
+    inner_way_ids = [osm.add_way(*build_square(20, 20))]
+    osm.add_multipolygon(outer_way_ids, inner_way_ids, building="yes", name="Cloister")
     import_osm(osm)
 
     footprint = client.get("/campuses/north/map").json["features"][-1]

@@ -55,10 +55,11 @@ class OsmBuilder:
         way_id = self.add_way(*build_square(west_m, south_m), **{"building": "yes"} | tags)
         return f"north:w{way_id}"
 
-    def add_multipolygon(self, way_ids, **tags):
+    def add_multipolygon(self, outer_way_ids, inner_way_ids=(), **tags):
         relation = self._add_element("relation", {"type": "multipolygon"} | tags)
-        for way_id in way_ids:
-            ElementTree.SubElement(relation, "member", type="way", ref=way_id, role="")
+        for role, way_ids in (("outer", outer_way_ids), ("inner", inner_way_ids)):
+            for way_id in way_ids:
+                ElementTree.SubElement(relation, "member", type="way", ref=way_id, role=role)
 
     def remove_node(self, point):
         """Leave the node out of the file, as the boundary of an extract does."""

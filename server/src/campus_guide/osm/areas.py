@@ -6,7 +6,7 @@ from typing import NamedTuple
 import shapely
 from shapely.geometry.base import BaseGeometry
 
-from campus_guide.osm.reader import OsmExtract, OsmWay, Tags
+from campus_guide.osm.reader import OsmExtract, Tags
 
 
 class OsmArea(NamedTuple):
@@ -18,22 +18,23 @@ class OsmArea(NamedTuple):
 
 def iterate_areas(extract: OsmExtract, is_included: Callable[[Tags], bool]) -> Iterator[OsmArea]:
     """Yield the areas whose tags satisfy `is_included` and whose outline closes in the extract."""
-    outlines = [(f"w{way_id}", way.tags, [way]) for way_id, way in extract.ways.items()]
-    for relation_id, (way_ids, tags) in extract.multipolygons.items():
-        member_ways = [extract.ways[way_id] for way_id in way_ids if way_id in extract.ways]
-        outlines.append((f"r{relation_id}", tags, member_ways))
+    for way_id, way in extract.ways.items():
+        if is_included(way.tags) and (polygon := _build_polygon(extract, [way_id])):
+            yield OsmArea(f"w{way_id}", way.tags, polygon)
 
-    for osm_id, tags, ways in outlines:
-        if is_included(tags):
-            geometry = _build_polygon(extract, ways)
-            if not geometry.is_empty:
-                yield OsmArea(osm_id, tags, geometry)
+    for relation_id, (way_ids, inner_way_ids, tags) in extract.multipolygons.items():
+        # Roles matter: an extract may hold a lake's islands but only a part of its shore.
+        outer_way_ids = [way_id for way_id in way_ids if way_id not in inner_way_ids]
+        if is_included(tags) and (outline := _build_polygon(extract, outer_way_ids)):
+            polygon = outline.difference(_build_polygon(extract, sorted(inner_way_ids)))
+            if polygon:
+                yield OsmArea(f"r{relation_id}", tags, polygon)
 
 
-def _build_polygon(extract: OsmExtract, ways: list[OsmWay]) -> BaseGeometry:
+def _build_polygon(extract: OsmExtract, way_ids: list[int]) -> BaseGeometry:
     """Skip missing nodes, so that an outline clipped by the extract's boundary still closes."""
     lines = []
-    for way in ways:
+    for way in (extract.ways[way_id] for way_id in way_ids if way_id in extract.ways):
         node_ids = [node_id for node_id in way.node_ids if node_id in extract.node_locations]
         if len(node_ids) >= 2:
             is_closed = way.node_ids[0] == way.node_ids[-1]

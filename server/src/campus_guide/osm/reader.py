@@ -24,6 +24,7 @@ class OsmWay(NamedTuple):
 
 class OsmMultipolygon(NamedTuple):
     way_ids: list[int]
+    inner_way_ids: set[int]
     tags: Tags
 
 
@@ -87,4 +88,7 @@ def _add_object(extract: OsmExtract, osm_object: osmium.osm.types.OSMEntity) -> 
         and osm_object.tags.get("type") == "multipolygon"
     ):
         way_ids = [member.ref for member in osm_object.members if member.type == "w"]
-        extract.multipolygons[osm_object.id] = OsmMultipolygon(way_ids, dict(osm_object.tags))
+        inner_way_ids = {member.ref for member in osm_object.members if member.role == "inner"}
+        extract.multipolygons[osm_object.id] = OsmMultipolygon(
+            way_ids, inner_way_ids, dict(osm_object.tags)
+        )

@@ -66,7 +66,7 @@ def build_edge_lists(campus_paths: Sequence[PathData]) -> list[EdgeList]:
 def label_components(node_pairs: IndexArray, node_count: int) -> NDArray[np.int32]:
     """Return each node's connected component in the undirected graph of `node_pairs`."""
     graph = coo_array(
-        (np.ones(len(node_pairs), dtype=np.bool_), (node_pairs[:, 0], node_pairs[:, 1])),
+        (np.ones(len(node_pairs)), (node_pairs[:, 0], node_pairs[:, 1])),
         shape=(node_count, node_count),
     )
     return connected_components(graph, directed=False)[1]
