@@ -23,7 +23,7 @@ export function buildBusRoute(overrides) {
 }
 
 export const BLUE_LOOP = buildBusRoute();
-export const GREEN_LINE = buildBusRoute({
+const GREEN_LINE = buildBusRoute({
     id: 'north:green',
     name: 'Green Line',
     shortName: 'GR',

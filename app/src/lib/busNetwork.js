@@ -2,7 +2,7 @@ import { getDistanceM, toCoordinates } from './geometry';
 
 const MAX_NEARBY_STOP_COUNT = 2;
 const MAX_NEARBY_DISTANCE_M = 800;
-const MAX_PARALLEL_LINE_COUNT = 3;
+const LINE_COUNT_PER_DIRECTION = 2;
 const LINE_SPACING_DP = 5;
 
 export function findById(items, id) {
@@ -33,10 +33,9 @@ export function findNearbyStops(stops, coordinates) {
         .slice(0, MAX_NEARBY_STOP_COUNT);
 }
 
-/** Shifts each route sideways, so that routes on one street are drawn side by side. */
+/** Shifts each route to the right of its direction, so that routes can share a street. */
 function getLineOffsetDp(routeIndex, routeCount) {
-    const lineCount = Math.min(routeCount, MAX_PARALLEL_LINE_COUNT);
-    return ((routeIndex % lineCount) - (lineCount - 1) / 2) * LINE_SPACING_DP;
+    return routeCount > 1 ? ((routeIndex % LINE_COUNT_PER_DIRECTION) + 0.5) * LINE_SPACING_DP : 0;
 }
 
 /** Returns the `lines` and `points` of a map overlay. A stop takes its first route's color. */

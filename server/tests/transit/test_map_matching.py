@@ -94,9 +94,17 @@ def test_heading_selects_the_pattern(two_direction_timetable, bearing, expected_
 def test_last_match_selects_the_pass_when_there_is_no_bearing(out_and_back_timetable):
     estimate = replay_positions(
         out_and_back_timetable,
-        build_route_only_position(500, 0, WEST),
+        build_route_only_position(470, 0, WEST),
         build_route_only_position(450, 0),
     )
+
+    assert list_etas_s(estimate, "A")[0] == 100
+
+
+def test_movement_corrects_the_pass_when_there_is_no_bearing(out_and_back_timetable):
+    positions = [build_route_only_position(east_m, 0) for east_m in (600, 525, 450)]
+
+    estimate = replay_positions(out_and_back_timetable, *positions)
 
     assert list_etas_s(estimate, "A")[0] == 100
 
@@ -109,6 +117,12 @@ def test_late_bus_that_starts_a_trip_is_not_taken_to_have_finished_it(timetable)
     )
 
     assert list_etas_s(estimate, "B") == [50]
+
+
+def test_bus_first_seen_long_after_its_start_is_running_late(timetable):
+    estimate = replay_positions(timetable, build_position("08:18", 225, 0))
+
+    assert list_stop_ids(estimate) == "B C D A B C D A"
 
 
 def test_bus_assigned_its_next_trip_early_still_serves_the_rest_of_its_lap(timetable):

@@ -15,8 +15,8 @@ test("buildRouteShapes draws a shared stop once, in its first route's color", ()
 
 test.each([
     [1, [0]],
-    [2, [-2.5, 2.5]],
-])('buildRouteShapes centers %i route(s) on the street', (routeCount, expectedOffsetsDp) => {
+    [2, [2.5, 7.5]],
+])('buildRouteShapes offsets the lines of %i route(s) by %j', (routeCount, expectedOffsetsDp) => {
     const { lines } = buildRouteShapes(network, busRoutes.slice(0, routeCount));
 
     expect(lines.map(line => line.offsetDp)).toEqual(expectedOffsetsDp);

@@ -3,7 +3,12 @@
 from dataclasses import dataclass, replace
 
 from campus_guide.transit.patterns import Pattern
-from campus_guide.transit.polyline import Projection
+from campus_guide.transit.polyline import (
+    Coordinate,
+    Projection,
+    measure_bearing,
+    measure_distance_m,
+)
 from campus_guide.transit.realtime import VehiclePosition
 from campus_guide.transit.timetable import Timetable, Trip
 
@@ -11,8 +16,10 @@ MAX_PATH_OFFSET_M = 60.0
 MAX_DETOUR_OFFSET_M = 400.0
 # A bus first seen away from its path this long after its trip's start is not driving to it.
 MAX_PULL_OUT_DELAY_S = 600
-# Within this distance of its last match, a bus facing the wrong way is only manoeuvring.
+# Within this distance of its last match, a bus facing the wrong way is only maneuvering.
 MAX_MANEUVER_DISTANCE_M = 100.0
+# A shorter movement may be GPS noise, so it gives no direction.
+MIN_MOVEMENT_M = 40.0
 
 # Costs of a candidate match, in metres of offset from the path.
 OPPOSITE_HEADING_COST = 60.0
@@ -27,24 +34,34 @@ class Progress:
     """A vehicle's last match on a pattern.
 
     `distance_m` counts from the trip's first stop. It is negative before the bus gets there, and
-    exceeds a loop's length when the bus starts another lap under the same `trip_id`.
+    exceeds a loop's length while the bus waits just past the terminus after its trip.
+    `anchor_point` is a recent position, which gives the direction if the feed has no bearing.
     """
 
     trip_id: str | None
     pattern_index: int
     distance_m: float
     is_on_path: bool
+    anchor_point: Coordinate | None = None
 
 
 def match_position(
     timetable: Timetable, route_id: str, position: VehiclePosition, previous: Progress | None
 ) -> Progress | None:
     """Return the vehicle's progress, or None if it has left the route."""
+    anchor_point = (previous and previous.anchor_point) or position.point
+    if measure_distance_m(anchor_point, position.point) >= MIN_MOVEMENT_M:
+        if position.bearing is None:
+            position = replace(position, bearing=measure_bearing(anchor_point, position.point))
+        anchor_point = position.point
+
     trip = timetable.trips.get(position.trip_id or "")
     if trip and not trip.is_frequency_based:
-        return _match_scheduled_trip(timetable, trip, position, previous)
-    pattern_indexes = [trip.pattern_index] if trip else timetable.pattern_indexes_by_route[route_id]
-    return _match_best_pattern(timetable, pattern_indexes, position, previous)
+        progress = _match_scheduled_trip(timetable, trip, position, previous)
+    else:
+        indexes = [trip.pattern_index] if trip else timetable.pattern_indexes_by_route[route_id]
+        progress = _match_best_pattern(timetable, indexes, position, previous)
+    return progress and replace(progress, anchor_point=anchor_point)
 
 
 def _match_scheduled_trip(
@@ -66,7 +83,11 @@ def _match_scheduled_trip(
     projections = pattern.polyline.find_projections(position.point)
     best_match = _select_projection(pattern, projections, position, expected_m, bool(last_match))
     if best_match:
-        return Progress(trip.id, trip.pattern_index, best_match[1], is_on_path=True)
+        _, distance_m = best_match
+        if distance_m > pattern.polyline.length_m + MAX_MANEUVER_DISTANCE_M:
+            # The bus has left the terminus under this trip's id, so it is running this trip late.
+            distance_m -= pattern.polyline.length_m
+        return Progress(trip.id, trip.pattern_index, distance_m, is_on_path=True)
 
     is_pulling_out = elapsed_s < 0 or (
         last_match.distance_m < 0 if last_match else elapsed_s < MAX_PULL_OUT_DELAY_S

@@ -21,6 +21,7 @@ from campus_guide.transit.models import Arrival, TransitFeed, Vehicle, qualify_i
 from campus_guide.transit.timetable import Timetable
 
 MAX_TRIP_CHANGE_AGE = timedelta(minutes=10)
+PROGRESS_ADAPTER = TypeAdapter(Progress)
 TRIP_CHANGES_ADAPTER = TypeAdapter(list[realtime.TripChange])
 
 logger = structlog.get_logger()
@@ -86,7 +87,9 @@ def _load_trip_changes(feed: TransitFeed, current_time: datetime) -> list[realti
 def _load_progress(campus_id: str) -> dict[str, Progress]:
     rows = db.session.execute(select(Vehicle.id, Vehicle.progress).filter_by(campus_id=campus_id))
     return {
-        vehicle_id.removeprefix(qualify_id(campus_id, "")): Progress(**progress)
+        vehicle_id.removeprefix(qualify_id(campus_id, "")): PROGRESS_ADAPTER.validate_python(
+            progress
+        )
         for vehicle_id, progress in rows
         if progress
     }

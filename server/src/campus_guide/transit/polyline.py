@@ -18,6 +18,12 @@ def measure_distance_m(start: Coordinate, end: Coordinate) -> float:
     return METERS_PER_DEGREE * math.hypot((end[0] - start[0]) * longitude_scale, end[1] - start[1])
 
 
+def measure_bearing(start: Coordinate, end: Coordinate) -> float:
+    """Return the direction from `start` to `end`, in degrees clockwise from north."""
+    eastward = (end[0] - start[0]) * math.cos(math.radians(start[1]))
+    return math.degrees(math.atan2(eastward, end[1] - start[1])) % 360
+
+
 @dataclass(frozen=True)
 class Projection:
     """A point on a polyline that is locally nearest to another point."""
