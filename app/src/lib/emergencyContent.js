@@ -12,12 +12,12 @@ export function groupChecklistItems(checklistItems) {
     }));
 }
 
-/** Returns [{campusId, contacts}]: selectedCampusId first, then null, then other campuses. */
+/** Returns [{campusId, contacts}]: null first, then selectedCampusId, then other campuses. */
 export function groupEmergencyContacts(contacts, selectedCampusId) {
     const sortedContacts = sortByOrder(contacts);
     const campusIds = new Set([
-        selectedCampusId ?? null,
         null,
+        selectedCampusId,
         ...sortedContacts.map(contact => contact.campusId),
     ]);
     return [...campusIds]

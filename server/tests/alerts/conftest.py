@@ -3,8 +3,7 @@ from contextlib import suppress
 import pytest
 from sqlalchemy import text
 
-from campus_guide.alerts.batch_sending import BatchIncompleteError
-from campus_guide.alerts.jobs import send_delivery_batch
+from campus_guide.alerts.batch_sending import BatchIncompleteError, send_batch
 from campus_guide.database import db
 from tests.support.alert_records import create_authorization
 from tests.support.push_gateway import RecordingGateway
@@ -60,13 +59,13 @@ def list_jobs(app):
 
 
 @pytest.fixture
-def run_jobs(app, list_jobs):
+def run_jobs(app, services, list_jobs):
     """Run each queued batch job once, and keep it queued if it needs a retry."""
 
     def run_batch_jobs(jobs=None):
         for job in list_jobs() if jobs is None else jobs:
             with app.app_context(), suppress(BatchIncompleteError):
-                send_delivery_batch(**job.args)
+                send_batch(job.args["batch_id"], services.push_gateway)
                 db.session.execute(
                     text("DELETE FROM procrastinate_jobs WHERE id = :id"), {"id": job.id}
                 )

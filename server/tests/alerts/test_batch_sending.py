@@ -1,3 +1,4 @@
+import time
 from datetime import UTC, datetime, timedelta
 
 import pytest
@@ -5,7 +6,7 @@ import time_machine
 from procrastinate.jobs import Job
 from sqlalchemy import select, text, update
 
-from campus_guide.alerts.jobs import CappedBackoff, retry_overdue_batches
+from campus_guide.alerts.jobs import CappedBackoff, pause_for_emergency_jobs, retry_overdue_batches
 from campus_guide.database import db
 from campus_guide.devices.models import Device
 from campus_guide.integrations.http import UpstreamError
@@ -152,3 +153,22 @@ def test_job_left_running_is_requeued_when_overdue(list_jobs, duration_s, expect
     retry_overdue_batches(timestamp=0)
 
     assert [job.status for job in list_jobs()] == [expected_status]
+
+
+def test_other_alerts_pause_until_emergency_queue_is_empty(gateway, run_jobs, monkeypatch):
+    monkeypatch.setattr(time, "sleep", lambda _duration_s: run_jobs())
+
+    pause_for_emergency_jobs()
+
+    assert gateway.sent_tokens == ["first", "second"]
+
+
+def test_other_alerts_do_not_pause_for_emergency_batch_in_backoff(monkeypatch):
+    pause_durations_s = []
+    monkeypatch.setattr(time, "sleep", pause_durations_s.append)
+    db.session.execute(text("UPDATE procrastinate_jobs SET scheduled_at = now() + interval '1 h'"))
+    db.session.commit()
+
+    pause_for_emergency_jobs()
+
+    assert pause_durations_s == []

@@ -1,5 +1,8 @@
 import pytest
+from sqlalchemy import select
 
+from campus_guide.alerts.models import DeliveryBatch
+from campus_guide.database import db
 from tests.support.alert_records import (
     build_advisory,
     build_emergency,
@@ -34,13 +37,13 @@ def test_alert_reaches_exactly_its_recipients(
     assert response.json["delivery"]["recipientCount"] == len(expected_tokens)
 
 
-def test_recipients_are_divided_into_batches_of_500_per_platform(back_office, list_jobs):
-    generate_devices(1250)
+def test_batches_hold_1000_ios_or_500_android_devices(back_office):
+    generate_devices(2000)
 
     back_office.publish_alert(build_emergency())
 
-    # 750 iOS devices need two batches, and 500 Android devices need one.
-    assert len(list_jobs()) == 3
+    batches = db.session.execute(select(DeliveryBatch.platform, DeliveryBatch.recipient_count))
+    assert sorted(batches) == [("android", 300), ("android", 500), ("ios", 200), ("ios", 1000)]
 
 
 def test_publish_query_count_does_not_grow_with_devices(back_office, record_queries):

@@ -27,7 +27,7 @@ test('groupChecklistItems orders scenarios and their items by order', () => {
 });
 
 test.each([
-    ['north', ['north', null, 'harbor']],
+    ['north', [null, 'north', 'harbor']],
     [null, [null, 'harbor', 'north']],
 ])('groupEmergencyContacts with campus %s orders the groups %j', (campusId, expectedCampusIds) => {
     const groups = groupEmergencyContacts(CONTACTS, campusId);

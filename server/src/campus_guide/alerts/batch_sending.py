@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 
-from sqlalchemy import any_, exists, func, literal, select
+from sqlalchemy import any_, exists, func, select
 from sqlalchemy.orm import contains_eager
 
 from campus_guide.alerts.models import Alert, Delivery, DeliveryBatch
@@ -80,13 +80,14 @@ def _has_predecessor_in_flight(batch: DeliveryBatch) -> bool:
 
 def _find_pending_tokens(batch: DeliveryBatch) -> dict[str, int]:
     """Map each current token to its device id, without devices that are no longer recipients."""
-    pending_ids = literal(batch.pending_device_ids, DeliveryBatch.pending_device_ids.type)
-    rows = db.session.execute(
-        select(Device.push_token, Device.id).where(
-            Device.id == any_(pending_ids), build_recipient_filter(batch.delivery)
-        )
+    # Decoding one JSON value takes less CPU than building a row for each device.
+    device_ids_by_token: dict[str, int] | None = db.session.scalar(
+        select(func.json_object_agg(Device.push_token, Device.id))
+        .select_from(Device)
+        .join(DeliveryBatch, Device.id == any_(DeliveryBatch.pending_device_ids))
+        .where(DeliveryBatch.id == batch.id, build_recipient_filter(batch.delivery))
     )
-    return dict(rows.all())
+    return device_ids_by_token or {}
 
 
 def _begin_attempt(batch_id: int) -> Attempt | None:

@@ -1,5 +1,7 @@
+import time
+
 import structlog
-from procrastinate import BaseRetryStrategy, RetryDecision
+from procrastinate import BaseRetryStrategy, JobContext, RetryDecision
 from procrastinate.jobs import Job
 from sqlalchemy import text
 
@@ -9,7 +11,9 @@ from campus_guide.database import db
 from campus_guide.job_queue import job_queue
 
 MAX_RETRY_DELAY_S = 30
-# Longer than a gateway request plus the database timeouts around it.
+MAX_PAUSE_S = 10
+PAUSE_POLL_INTERVAL_S = 0.5
+# Longer than a pause, a gateway request and the database timeouts around them.
 MAX_JOB_DURATION_S = 50
 
 logger = structlog.get_logger()
@@ -26,8 +30,28 @@ class CappedBackoff(BaseRetryStrategy):
         return RetryDecision(retry_in={"seconds": delay_s})
 
 
-@job_queue.task(name="send_delivery_batch", queue="alerts", retry=CappedBackoff())
-def send_delivery_batch(batch_id: int) -> None:
+def _has_due_emergency_job() -> bool:
+    statement = text(
+        "SELECT EXISTS (SELECT FROM procrastinate_jobs WHERE queue_name = 'emergency'"
+        " AND status = 'todo' AND coalesce(scheduled_at, now()) <= now())"
+    )
+    with db.engine.connect() as connection:
+        return bool(connection.scalar(statement))
+
+
+def pause_for_emergency_jobs() -> None:
+    """Leave the CPU and the gateway to queued emergency batches, for MAX_PAUSE_S at most."""
+    deadline = time.monotonic() + MAX_PAUSE_S
+    while _has_due_emergency_job() and time.monotonic() < deadline:
+        time.sleep(PAUSE_POLL_INTERVAL_S)
+
+
+@job_queue.task(
+    name="send_delivery_batch", queue="alerts", retry=CappedBackoff(), pass_context=True
+)
+def send_delivery_batch(context: JobContext, batch_id: int) -> None:
+    if context.job.queue != "emergency":
+        pause_for_emergency_jobs()
     send_batch(batch_id, get_services().push_gateway)
 
 

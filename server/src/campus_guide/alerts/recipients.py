@@ -1,11 +1,11 @@
 """Decides which devices a delivery goes to."""
 
-from sqlalchemy import ColumnElement, func, insert, literal, select, text, true
+from sqlalchemy import ColumnElement, case, func, insert, literal, select, text, true
 
 from campus_guide.alerts.models import Delivery, DeliveryBatch
 from campus_guide.database import db
 from campus_guide.devices.models import Device
-from campus_guide.integrations.push_gateway import MAX_TOKENS_PER_REQUEST
+from campus_guide.integrations.push_gateway import BATCH_SIZE_BY_PLATFORM
 
 
 def build_recipient_filter(delivery: Delivery) -> ColumnElement[bool]:
@@ -24,11 +24,14 @@ def create_batches(delivery: Delivery) -> list[int]:
     The device ids stay in PostgreSQL, so memory use does not grow with their number.
     """
     row_number = func.row_number().over(partition_by=Device.platform, order_by=Device.id)
+    batch_size = case(
+        *((Device.platform == name.value, size) for name, size in BATCH_SIZE_BY_PLATFORM.items())
+    )
     recipients = (
         select(
             Device.id,
             Device.platform,
-            ((row_number - 1) // MAX_TOKENS_PER_REQUEST).label("batch_index"),
+            ((row_number - 1) // batch_size).label("batch_index"),
         )
         .where(build_recipient_filter(delivery))
         .subquery()

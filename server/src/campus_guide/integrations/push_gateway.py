@@ -12,8 +12,6 @@ from pydantic import BaseModel, ValidationError
 
 from campus_guide.integrations.http import UpstreamError, fetch_bytes
 
-# FCM refuses a multicast with more tokens.
-MAX_TOKENS_PER_REQUEST = 500
 REQUEST_TIMEOUT_S = 20
 # A response repeats the token and the message for each failure.
 MAX_RESPONSE_BYTES = 4 * 1024 * 1024
@@ -44,6 +42,10 @@ class Platform(StrEnum):
     ANDROID = "android"
 
 
+# FCM refuses more than 500 tokens. APNs has no limit, and fewer requests cost the worker less CPU.
+BATCH_SIZE_BY_PLATFORM = {Platform.IOS: 1000, Platform.ANDROID: 500}
+
+
 class PushFailure(Enum):
     """Why a token was not sent to."""
 
@@ -66,7 +68,7 @@ class PushGateway(Protocol):
     def send_message(
         self, message: PushMessage, platform: Platform, tokens: Sequence[str]
     ) -> dict[str, PushFailure]:
-        """Send message to at most MAX_TOKENS_PER_REQUEST tokens and return failures by token.
+        """Send message to one batch (see BATCH_SIZE_BY_PLATFORM) and return failures by token.
 
         Raises UpstreamError when the outcome of the individual tokens is unknown.
         """

@@ -65,9 +65,9 @@ test('AlertBanner disappears at expiresAt while offline', async () => {
     const { services } = await renderBanner([buildAlert({ expiresAt })]);
     act(() => services.network.setOnline(false));
 
-    await act(() => jest.advanceTimersByTimeAsync(Date.parse(expiresAt) - Date.now() - 5000));
+    await act(async () => jest.advanceTimersByTime(Date.parse(expiresAt) - Date.now() - 5000));
     expect(screen.getByTestId('alert-banner')).toBeOnTheScreen();
-    await act(() => jest.advanceTimersByTimeAsync(5000));
+    await act(async () => jest.advanceTimersByTime(5000));
 
     expect(screen.queryByTestId('alert-banner')).toBeNull();
 });

@@ -73,7 +73,7 @@ test('acceptance 12: an expiring alert leaves the banner and moves to History', 
     await renderDeviceApp();
     await screen.findByTestId('alert-banner');
 
-    await act(() => jest.advanceTimersByTimeAsync(180_000));
+    await act(async () => jest.advanceTimersByTime(180_000));
 
     await waitFor(() => expect(screen.queryByTestId('alert-banner')).toBeNull());
     await openEmergencyScreen();
