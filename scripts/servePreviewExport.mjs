@@ -7,7 +7,8 @@ import serveStatic from 'serve-static';
 import { runExpo } from './expoCli.mjs';
 import { ROOT_DIRECTORY } from './paths.mjs';
 
-const outputDirectory = path.join(ROOT_DIRECTORY, 'dev/web/dist');
+const port = process.argv[2];
+const outputDirectory = path.join(ROOT_DIRECTORY, 'dev/web/dist', port);
 
 runExpo('dev/web', ['export', '--platform', 'web', '--output-dir', outputDirectory]);
 
@@ -19,4 +20,4 @@ http.createServer((request, response) =>
     serveFile(request, response, () =>
         response.writeHead(200, { 'Content-Type': 'text/html' }).end(indexHtml),
     ),
-).listen(Number(process.argv[2]), '127.0.0.1');
+).listen(Number(port), '127.0.0.1');

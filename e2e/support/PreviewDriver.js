@@ -1,23 +1,19 @@
 import { expect } from '@playwright/test';
 
-const DEFAULT_SETTINGS = { campusId: 'north', hasCompletedOnboarding: true };
+import { createFakeStorageService } from '../../dev/fakes/fakeStorageService';
+import { seedStorage } from '../../dev/testing/seedStorage';
+
 const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
 
-function buildStorageItems({ settings = {}, stores, authSession }) {
-    const statesByName = { ...stores };
-    const items = {};
-    if (settings) {
-        statesByName.settings = { ...DEFAULT_SETTINGS, ...settings };
-    }
-    if (authSession) {
-        const { accessToken, ...storedAuthSession } = authSession;
-        statesByName.authSession = { authSession: storedAuthSession };
-        items['secure/accessToken'] = accessToken;
-    }
-    for (const [name, state] of Object.entries(statesByName)) {
-        items[`storage/store:${name}`] = JSON.stringify({ state });
-    }
-    return items;
+/** Returns localStorage items under the namespaces of dev/web/previewServices.js. */
+async function buildStorageItems(storedState) {
+    const storage = createFakeStorageService();
+    const secureStorage = createFakeStorageService();
+    await seedStorage({ storage, secureStorage }, storedState);
+    return Object.fromEntries([
+        ...[...storage.items].map(([key, text]) => [`storage/${key}`, text]),
+        ...[...secureStorage.items].map(([key, text]) => [`secure/${key}`, text]),
+    ]);
 }
 
 /** Drives the browser preview, its fakes and the dev API. It is the `app` fixture. */
@@ -40,7 +36,7 @@ export class PreviewDriver {
      */
     async launch({ path = '/', isOffline = false, configureServices, ...storedState } = {}) {
         const settings = this.#launchScript ? null : {};
-        const storageItems = buildStorageItems({ settings, ...storedState });
+        const storageItems = await buildStorageItems({ settings, ...storedState });
         const seedScript = await this.#page.addInitScript(
             items => Object.assign(localStorage, items),
             storageItems,

@@ -18,7 +18,7 @@ export const test = baseTest.extend({
     // Fails the test on an uncaught exception, a console error or a console warning.
     app: async ({ page }, provideFixture) => {
         const messages = [];
-        page.on('pageerror', error => messages.push(error.stack));
+        page.on('pageerror', error => messages.push(error.stack || error.message));
         page.on('console', message => {
             if (['error', 'warning'].includes(message.type())) {
                 messages.push(message.text());
