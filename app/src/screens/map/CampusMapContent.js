@@ -110,13 +110,13 @@ export function CampusMapContent({
                 backgroundColor={colors.map.land}
                 isDark={isDark}
                 isOnline={isOnline}
-                ornamentBottom={bottom + ATTRIBUTION_HEIGHT}
+                ornamentBottom={insets.bottom + ATTRIBUTION_HEIGHT}
                 renderMarkers={renderMarkers}
                 onPress={handlePress}
                 onViewportChange={handleViewportChange}
             />
             {campusLayer?.attribution && (
-                <MapAttribution text={campusLayer.attribution} bottom={bottom} />
+                <MapAttribution text={campusLayer.attribution} bottom={insets.bottom} />
             )}
         </>
     );

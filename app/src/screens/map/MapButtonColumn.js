@@ -8,11 +8,10 @@ const MAX_BOTTOM_FRACTION = 0.55;
 /** Floats round buttons at the right edge of a map, above the lowest `bottom` dp. */
 export function MapButtonColumn({ bottom, children }) {
     const maxBottom = useWindowDimensions().height * MAX_BOTTOM_FRACTION;
-    return (
-        <View style={[styles.column, { bottom: Math.min(bottom, maxBottom) + spacing.md }]}>
-            {children}
-        </View>
-    );
+    if (bottom > maxBottom) {
+        return null;
+    }
+    return <View style={[styles.column, { bottom: bottom + spacing.md }]}>{children}</View>;
 }
 
 MapButtonColumn.propTypes = {
