@@ -6,8 +6,8 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useCampusBusRoutes } from '../../hooks/useBusNetwork';
 import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
-import { useSelectedCampus } from '../../hooks/useSelectedCampus';
 import { useSelectedCampusId } from '../../hooks/useSelectedCampusId';
+import { CampusChip } from '../campuses/CampusChip';
 import { NearbyStopsSection } from './NearbyStopsSection';
 import { RouteCards } from './RouteCards';
 import { StarredStopsSection } from './StarredStopsSection';
@@ -23,7 +23,6 @@ const STAR_HINT = (
 
 export function BusesScreen() {
     const campusId = useSelectedCampusId();
-    const campus = useSelectedCampus();
     const { query, busRoutes } = useCampusBusRoutes(campusId);
 
     function renderNetwork(network) {
@@ -32,7 +31,7 @@ export function BusesScreen() {
                 <Placeholder
                     icon="bus-outline"
                     title="No bus routes here"
-                    hint="This campus has no bus service listed. Choose another campus to see its buses."
+                    hint="This campus has no bus service listed. You can change campus on Home."
                 />
             );
         }
@@ -40,14 +39,14 @@ export function BusesScreen() {
             <>
                 <StarredStopsSection campusId={campusId} empty={STAR_HINT} />
                 <NearbyStopsSection network={network} campusId={campusId} />
-                <SectionHeader title={campus ? `${campus.name} routes` : 'Routes'} />
+                <SectionHeader title="Routes" />
                 <RouteCards busRoutes={busRoutes} />
             </>
         );
     }
 
     return (
-        <Screen title="Buses">
+        <Screen title="Buses" headerActions={<CampusChip />}>
             <ScreenScrollView onRefresh={useRefetchActiveQueries()}>
                 <QueryContent
                     query={query}

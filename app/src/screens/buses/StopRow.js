@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { useIsLargeText } from '../../components/useIsLargeText';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { useStopArrivals } from '../../hooks/useLiveBuses';
 import { formatLaterArrivals, formatSpokenEta } from '../../lib/busArrivals';
 import { listStopRoutes } from '../../lib/busNetwork';
@@ -14,14 +15,11 @@ import { networkPropType, stopPropType } from './busPropTypes';
 import { EtaText } from './EtaText';
 import { RouteBadge } from './RouteBadge';
 
-const MIN_WIDTH_FOR_TIMES_AND_ACTION = 360;
-
 /** A stop with its next arrivals. The badge is that of the first bus to arrive. */
 export function StopRow({ network, stop, detail, action }) {
     const navigation = useNavigation();
-    const { width } = useWindowDimensions();
-    const isStacked =
-        useIsLargeText() || (Boolean(action) && width < MIN_WIDTH_FOR_TIMES_AND_ACTION);
+    const isNarrowScreen = useIsNarrowScreen();
+    const isStacked = useIsLargeText() || (Boolean(action) && isNarrowScreen);
     const { arrivals, status } = useStopArrivals(stop.id, listStopRoutes(network, stop.id));
     const [nextArrival] = arrivals;
     const statusLabel = status.kind === 'live' ? null : status.label;

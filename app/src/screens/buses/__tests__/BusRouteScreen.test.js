@@ -9,6 +9,7 @@ import {
     buildVehicle,
     stubBusApi,
 } from '../../../../../dev/testing/busBuilders';
+import { setFontScale } from '../../../../../dev/testing/fontScale';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
 import { BUS_POLL_INTERVAL_MS } from '../../../lib/busStatus';
 import { BusRouteScreen } from '../BusRouteScreen';
@@ -29,7 +30,8 @@ beforeEach(() => {
     stubBusApi();
 });
 
-test('BusRouteScreen draws the path on the map', async () => {
+test.each([1, 2])('BusRouteScreen draws the path on the map at font scale %d', async fontScale => {
+    setFontScale(fontScale);
     await renderLiveRoute();
 
     expect(JSON.stringify(screen.getByTestId('campus-map').props.sources)).toContain(
