@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 
-export const coordinatesPropType = PropTypes.arrayOf(PropTypes.number);
+const coordinatesPropType = PropTypes.arrayOf(PropTypes.number);
 
 export const sourcePropType = PropTypes.shape({
     id: PropTypes.string.isRequired,
