@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -8,16 +7,14 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useBuilding } from '../../hooks/useBuilding';
 import { useFavoriteBuildings } from '../../hooks/useFavoriteBuildings';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useWalkingEstimate } from '../../hooks/useWalkingEstimate';
 import { spacing } from '../../theme/tokens';
 import { NearestStopsSection } from '../buses/NearestStopsSection';
+import { DirectionsButton } from '../directions/DirectionsButton';
 import { MissingDetail } from '../map/MissingDetail';
 import { BuildingSummary } from './BuildingSummary';
 
 export function BuildingDetail({ buildingId, closeButton }) {
-    const navigation = useNavigation();
-    const isOnline = useIsOnline();
     const query = useBuilding(buildingId);
     const { isFavorite, toggleFavorite } = useFavoriteBuildings();
     const building = query.data;
@@ -37,12 +34,11 @@ export function BuildingDetail({ buildingId, closeButton }) {
                 closeButton={closeButton}
             />
             <View style={styles.wrappingRow}>
-                <Button
+                <DirectionsButton
+                    destination={{ buildingId: building.id }}
                     label="Walk here"
                     icon="walk"
-                    disabled={!isOnline}
                     style={styles.walkButton}
-                    onPress={() => navigation.navigate('Directions', { buildingId: building.id })}
                 />
                 <Button
                     variant="secondary"

@@ -90,6 +90,7 @@ export function BuildingSearch({
                     // A new list for each text starts at its first result.
                     key={text}
                     query={query}
+                    subject="the buildings"
                     items={rows}
                     keyExtractor={row => row.key}
                     getItemType={row => (row.sectionTitle ? 'header' : 'building')}

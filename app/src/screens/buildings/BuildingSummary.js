@@ -1,7 +1,8 @@
 import PropTypes from 'prop-types';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { useIsLargeText } from '../../components/useIsLargeText';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { useOtherCampusName } from '../../hooks/useOtherCampusName';
 import { formatHours } from '../../lib/hours';
 import { joinDetails } from '../../lib/text';
@@ -11,12 +12,10 @@ import { IconText } from '../map/IconText';
 import { buildingPropType } from '../map/mapPropTypes';
 import { BuildingThumbnail } from './BuildingThumbnail';
 
-const NARROW_SCREEN_WIDTH = 360;
-
 export function BuildingSummary({ building, walkingMinutes, closeButton }) {
     const getOtherCampusName = useOtherCampusName();
     const isLargeText = useIsLargeText();
-    const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+    const isNarrow = useIsNarrowScreen();
     const details = joinDetails([
         building.code,
         getOtherCampusName(building.campusId),

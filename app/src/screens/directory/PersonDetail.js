@@ -5,34 +5,18 @@ import { ListRow } from '../../components/ListRow';
 import { RoundButton } from '../../components/RoundButton';
 import { RowGroup } from '../../components/RowGroup';
 import { useIsLargeText } from '../../components/useIsLargeText';
-import { useContactActions } from '../../hooks/useContactActions';
-import { formatRoom } from '../../lib/classSessionText';
 import { spacing } from '../../theme/tokens';
 import { PersonHeader } from './PersonHeader';
 import { personPropType, savedContactPropType } from './propTypes';
 import { SaveContactButton } from './SaveContactButton';
 import { SavedContactSection } from './SavedContactSection';
-
-/** Returns the contact methods that `person` has. An office without a building has no `onPress`. */
-function useContactMethods(person) {
-    const navigation = useNavigation();
-    const { callPhone, sendEmail } = useContactActions();
-    const { phone, email, officeBuildingId: buildingId } = person;
-
-    return [
-        { label: 'Call', icon: 'call-outline', value: phone, onPress: () => callPhone(phone) },
-        { label: 'Email', icon: 'mail-outline', value: email, onPress: () => sendEmail(email) },
-        {
-            label: 'Office',
-            icon: 'location-outline',
-            value: formatRoom(person.officeBuildingName, person.officeRoom),
-            onPress: buildingId ? () => navigation.navigate('Building', { buildingId }) : undefined,
-        },
-    ].filter(method => method.value);
-}
+import { useContactMethods } from './useContactMethods';
 
 export function PersonDetail({ person, savedContact }) {
-    const contactMethods = useContactMethods(person);
+    const navigation = useNavigation();
+    const contactMethods = useContactMethods(person, buildingId =>
+        navigation.navigate('Building', { buildingId }),
+    );
     const actionStyle = useIsLargeText() ? styles.largeTextAction : styles.action;
 
     return (

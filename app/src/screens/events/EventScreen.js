@@ -22,7 +22,11 @@ export function EventScreen() {
                     onActionPress={() => navigation.popTo('Events')}
                 />
             ) : (
-                <QueryScrollView query={query} skeleton={<DetailSkeleton blockHeight={150} />}>
+                <QueryScrollView
+                    query={query}
+                    subject="this event"
+                    skeleton={<DetailSkeleton blockHeight={150} />}
+                >
                     {event => <EventSummary event={event} />}
                 </QueryScrollView>
             )}

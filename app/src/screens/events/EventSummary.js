@@ -1,8 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Paragraphs } from '../../components/Paragraphs';
@@ -14,11 +12,11 @@ import { findCampus, getCampusTimeZone } from '../../lib/campuses';
 import { describeEventSchedule, formatEventStatus } from '../../lib/events';
 import { radii, spacing } from '../../theme/tokens';
 import { useAppTheme } from '../../theme/useAppTheme';
+import { DirectionsButton } from '../directions/DirectionsButton';
 import { eventPropType } from './eventPropType';
 import { ReminderControls } from './ReminderControls';
 
 export function EventSummary({ event }) {
-    const navigation = useNavigation();
     const { colors } = useAppTheme();
     const currentTime = useCurrentTime();
     const { data: campuses } = useCampuses();
@@ -50,13 +48,9 @@ export function EventSummary({ event }) {
             </RowGroup>
             <ReminderControls event={event} currentTime={currentTime} />
             {event.buildingId && (
-                <Button
+                <DirectionsButton
                     variant="secondary"
-                    icon="navigate"
-                    label="Directions"
-                    onPress={() =>
-                        navigation.navigate('Directions', { buildingId: event.buildingId })
-                    }
+                    destination={{ buildingId: event.buildingId }}
                 />
             )}
             {event.description !== '' && <SectionHeader title="About this event" />}

@@ -58,6 +58,7 @@ export function EventsScreen() {
             <QueryList
                 key={campusId}
                 query={query}
+                subject="events"
                 items={buildEventRows(events, getTimeZone, currentTime)}
                 keyExtractor={row => row.key}
                 getItemType={row => row.type}

@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import { ChipRow } from '../../components/ChipRow';
 import { Screen } from '../../components/Screen';
-import { useSelectedCampusId } from '../../hooks/useSelectedCampusId';
 import { FavoriteBuildingList } from '../buildings/FavoriteBuildingList';
 import { StarredStopList } from '../buses/StarredStopList';
 import { SavedContactList } from '../directory/SavedContactList';
@@ -16,7 +15,6 @@ const SECTIONS = [
 ];
 
 export function FavoritesScreen() {
-    const campusId = useSelectedCampusId();
     const [sectionValue, setSectionValue] = useState('buildings');
     const { List } = SECTIONS.find(section => section.value === sectionValue);
 
@@ -28,7 +26,7 @@ export function FavoritesScreen() {
                 value={sectionValue}
                 onChange={setSectionValue}
             />
-            <List campusId={campusId} />
+            <List />
         </Screen>
     );
 }

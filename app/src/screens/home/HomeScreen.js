@@ -52,8 +52,8 @@ export function HomeScreen() {
                 >
                     {readings => <WeatherSummary readings={readings} campusId={campusId} />}
                 </QueryContent>
-                <PushStatusNotice campusId={campusId} />
-                <NextClassCard campusId={campusId} />
+                <PushStatusNotice />
+                <NextClassCard />
                 <FeatureTiles />
                 <StarredStopsSection campusId={campusId} />
                 <SectionHeader

@@ -1,20 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
-import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { formatHours } from '../../lib/hours';
 import { spacing } from '../../theme/tokens';
+import { DirectionsButton } from '../directions/DirectionsButton';
 import { IconText } from '../map/IconText';
 import { parkingLotPropType } from '../map/mapPropTypes';
 
 /** A lot's details and its walk button. `children` are further buttons. */
 export function ParkingLotSummary({ parkingLot, walkLabel, closeButton, children }) {
-    const navigation = useNavigation();
-    const isOnline = useIsOnline();
     const { id, name, permitTypes, hours, visitorInfo } = parkingLot;
 
     return (
@@ -39,13 +35,12 @@ export function ParkingLotSummary({ parkingLot, walkLabel, closeButton, children
             </View>
             <View style={styles.wrappingRow}>
                 {children}
-                <Button
+                <DirectionsButton
+                    destination={{ parkingLotId: id }}
                     label={walkLabel}
                     icon="walk"
                     aria-label={`${walkLabel}: ${name}`}
-                    disabled={!isOnline}
                     style={styles.walkButton}
-                    onPress={() => navigation.navigate('Directions', { parkingLotId: id })}
                 />
             </View>
         </View>

@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen';
 import { useParkingLots } from '../../hooks/useParkingLots';
 import { useSelectedCampusId } from '../../hooks/useSelectedCampusId';
 import { spacing } from '../../theme/tokens';
+import { CampusChip } from '../campuses/CampusChip';
 import { ParkingLotSummary } from './ParkingLotSummary';
 
 export function ParkingScreen() {
@@ -47,7 +48,7 @@ export function ParkingScreen() {
     );
 
     return (
-        <Screen title="Parking">
+        <Screen title="Parking" headerActions={<CampusChip />}>
             {permitTypes.length > 1 && (
                 <ChipRow
                     aria-label="Permit"
@@ -61,6 +62,7 @@ export function ParkingScreen() {
             )}
             <QueryList
                 query={query}
+                subject="the parking lots"
                 items={visibleLots}
                 keyExtractor={lot => lot.id}
                 renderItem={renderLot}
@@ -70,7 +72,7 @@ export function ParkingScreen() {
                     <Placeholder
                         icon="car-outline"
                         title="No parking lots listed"
-                        hint="This campus has no parking information yet. You can choose another campus on Home."
+                        hint="This campus has no parking information yet. Choose another campus to see its lots."
                     />
                 }
             />

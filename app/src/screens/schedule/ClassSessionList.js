@@ -1,5 +1,4 @@
 import PropTypes from 'prop-types';
-import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
@@ -11,6 +10,7 @@ import {
     formatMeetingPattern,
 } from '../../lib/classSessionText';
 import { useAppTheme } from '../../theme/useAppTheme';
+import { CourseBar } from './CourseBar';
 import { getCourseColors } from './courseColors';
 import { classSessionPropType } from './propTypes';
 
@@ -32,13 +32,13 @@ export function ClassSessionList({ title, classSessions, onPress }) {
             <SectionHeader title={title} />
             <RowGroup>
                 {classSessions.map(classSession => {
-                    const backgroundColor = getCourseColors(colors, { classSession }).text;
+                    const courseColor = getCourseColors(colors, { classSession }).text;
                     return (
                         <ListRow
                             key={classSession.id}
                             title={classSession.title}
                             subtitle={buildSubtitle(classSession)}
-                            leading={<View style={[styles.bar, { backgroundColor }]} />}
+                            leading={<CourseBar color={courseColor} />}
                             onPress={() => onPress(classSession)}
                         />
                     );
@@ -53,7 +53,3 @@ ClassSessionList.propTypes = {
     classSessions: PropTypes.arrayOf(classSessionPropType).isRequired,
     onPress: PropTypes.func.isRequired,
 };
-
-const styles = StyleSheet.create({
-    bar: { alignSelf: 'stretch', width: 3, borderRadius: 2 },
-});

@@ -3,7 +3,6 @@ import PropTypes from 'prop-types';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { ModalSheet } from '../../components/ModalSheet';
 import { Notice } from '../../components/Notice';
@@ -15,17 +14,13 @@ import {
     formatCourseSection,
     formatMeetingPattern,
 } from '../../lib/classSessionText';
+import { DirectionsButton } from '../directions/DirectionsButton';
 import { InstructorSection } from './InstructorSection';
 import { classSessionPropType } from './propTypes';
 
 export function ClassSheet({ classSession, cancelledDateKey, onClose }) {
     const navigation = useNavigation();
     const campus = useCampuses().data?.find(({ id }) => id === classSession.campusId);
-
-    function openDirections() {
-        onClose();
-        navigation.navigate('Directions', { buildingId: classSession.buildingId });
-    }
 
     function openOffice(buildingId) {
         onClose();
@@ -59,7 +54,10 @@ export function ClassSheet({ classSession, cancelledDateKey, onClose }) {
                 />
             </View>
             {canGetDirections(classSession) && (
-                <Button label="Directions" icon="navigate" onPress={openDirections} />
+                <DirectionsButton
+                    destination={{ buildingId: classSession.buildingId }}
+                    onBeforeNavigate={onClose}
+                />
             )}
             <InstructorSection instructor={classSession.instructor} onOfficePress={openOffice} />
         </ModalSheet>

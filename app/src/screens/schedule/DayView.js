@@ -9,6 +9,7 @@ import {
     listWeekDateKeys,
     shiftDateKey,
 } from '../../lib/calendarDates';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { listMeetings } from '../../lib/classMeetings';
 import { spacing } from '../../theme/tokens';
 import { DayButton } from './DayButton';
@@ -19,6 +20,7 @@ import { SwipeArea } from './SwipeArea';
 import { WeekNavigator } from './WeekNavigator';
 
 export function DayView({ term, clock, dateKey, onDateChange, onMeetingPress }) {
+    const isNarrowScreen = useIsNarrowScreen();
     const { todayKey } = clock;
     const dateKeys = listWeekDateKeys(dateKey);
     const meetings = listMeetings(term, dateKey);
@@ -26,7 +28,7 @@ export function DayView({ term, clock, dateKey, onDateChange, onMeetingPress }) 
 
     return (
         <>
-            <Card style={styles.calendar}>
+            <Card style={[styles.calendar, isNarrowScreen && styles.wideCalendar]}>
                 <WeekNavigator
                     term={term}
                     dateKey={dateKey}
@@ -90,6 +92,8 @@ DayView.propTypes = {
 
 const styles = StyleSheet.create({
     calendar: { padding: 0 },
+    // Seven 44 dp day buttons do not fit between the page margins of a 320 dp screen.
+    wideCalendar: { marginHorizontal: -spacing.md },
     days: { flexDirection: 'row' },
     meetings: { gap: spacing.md },
 });

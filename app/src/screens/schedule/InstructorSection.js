@@ -4,15 +4,13 @@ import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
-import { useContactActions } from '../../hooks/useContactActions';
-import { formatRoom } from '../../lib/classSessionText';
 import { joinDetails } from '../../lib/text';
 import { personPropType } from '../directory/propTypes';
+import { useContactMethods } from '../directory/useContactMethods';
 
 function InstructorRows({ instructor, onOfficePress }) {
-    const { callPhone, sendEmail } = useContactActions();
-    const { name, email, phone, officeBuildingId } = instructor;
-    const office = formatRoom(instructor.officeBuildingName, instructor.officeRoom);
+    const contactMethods = useContactMethods(instructor, onOfficePress);
+    const { name, title, department } = instructor;
 
     return (
         <>
@@ -20,35 +18,18 @@ function InstructorRows({ instructor, onOfficePress }) {
                 isFlush
                 leading={<Avatar name={name} size={40} />}
                 title={name}
-                subtitle={joinDetails([instructor.title, instructor.department])}
+                subtitle={joinDetails([title, department])}
             />
-            {email && (
+            {contactMethods.map(({ label, icon, value, onPress }) => (
                 <ListRow
+                    key={label}
                     isFlush
-                    icon="mail-outline"
-                    title="Email"
-                    subtitle={email}
-                    onPress={() => sendEmail(email)}
+                    icon={icon}
+                    title={label}
+                    subtitle={value}
+                    onPress={onPress}
                 />
-            )}
-            {phone && (
-                <ListRow
-                    isFlush
-                    icon="call-outline"
-                    title="Call"
-                    subtitle={phone}
-                    onPress={() => callPhone(phone)}
-                />
-            )}
-            {office !== '' && (
-                <ListRow
-                    isFlush
-                    icon="business-outline"
-                    title="Office"
-                    subtitle={office}
-                    onPress={officeBuildingId ? () => onOfficePress(officeBuildingId) : undefined}
-                />
-            )}
+            ))}
         </>
     );
 }

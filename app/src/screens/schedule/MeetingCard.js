@@ -17,6 +17,7 @@ import {
 import { MINUTE_MS } from '../../lib/dateTime';
 import { spacing } from '../../theme/tokens';
 import { useAppTheme } from '../../theme/useAppTheme';
+import { CourseBar } from './CourseBar';
 import { getCourseColors } from './courseColors';
 import { meetingPropType } from './propTypes';
 
@@ -40,7 +41,7 @@ export function MeetingCard({ meeting, currentTime, onPress }) {
                     <AppText variant="secondary">{formatClassTime(classSession.end)}</AppText>
                 </View>
             )}
-            <View style={[styles.bar, { backgroundColor: courseColor }]} />
+            <CourseBar color={courseColor} />
             <View style={styles.details}>
                 {isLargeText && (
                     <AppText variant="bodyStrong">{formatClassTimeRange(classSession)}</AppText>
@@ -75,7 +76,6 @@ MeetingCard.propTypes = {
 const styles = StyleSheet.create({
     card: { flexDirection: 'row', gap: spacing.md },
     times: { minWidth: 68, alignItems: 'flex-end', gap: 2 },
-    bar: { width: 3, borderRadius: 2 },
     details: { flex: 1, gap: spacing.xs },
     cancelled: { textDecorationLine: 'line-through' },
     location: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

@@ -17,6 +17,7 @@ function StudentNextClass() {
     return (
         <QueryContent
             query={query}
+            subject="your next class"
             isCompact
             hasStatusBar={false}
             skeleton={<CardSkeleton count={1} height={128} />}

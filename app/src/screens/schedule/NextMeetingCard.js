@@ -1,10 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Touchable } from '../../components/Touchable';
 import { useBuildings } from '../../hooks/useBuildings';
@@ -18,11 +16,11 @@ import {
 } from '../../lib/classSessionText';
 import { joinDetails } from '../../lib/text';
 import { spacing } from '../../theme/tokens';
+import { DirectionsButton } from '../directions/DirectionsButton';
 import { ClassSheet } from './ClassSheet';
 import { meetingPropType } from './propTypes';
 
 export function NextMeetingCard({ meeting, currentTime }) {
-    const navigation = useNavigation();
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     const { classSession } = meeting;
     const { buildingId } = classSession;
@@ -59,11 +57,9 @@ export function NextMeetingCard({ meeting, currentTime }) {
                     </AppText>
                 </View>
                 {canGetDirections(classSession) && (
-                    <Button
-                        label="Directions"
+                    <DirectionsButton
+                        destination={{ buildingId }}
                         aria-label={`Directions to ${classSession.title}`}
-                        icon="navigate"
-                        onPress={() => navigation.navigate('Directions', { buildingId })}
                         style={styles.button}
                     />
                 )}

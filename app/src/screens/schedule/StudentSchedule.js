@@ -60,7 +60,12 @@ export function StudentSchedule() {
             }
         >
             {query.data && statusBar}
-            <QueryContent query={query} skeleton={<ScheduleSkeleton />} hasStatusBar={false}>
+            <QueryContent
+                query={query}
+                subject="your schedule"
+                skeleton={<ScheduleSkeleton />}
+                hasStatusBar={false}
+            >
                 {() =>
                     term ? (
                         <TermSchedule

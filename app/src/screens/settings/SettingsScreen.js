@@ -12,6 +12,7 @@ import { AccountSection } from '../auth/AccountSection';
 import { ChoiceRow } from './ChoiceRow';
 import { ClearCacheRow } from './ClearCacheRow';
 import { DefaultCampusRow } from './DefaultCampusRow';
+import { StepFreeRow } from './StepFreeRow';
 
 const UNIT_OPTIONS = [
     { value: 'C', label: 'Celsius' },
@@ -26,13 +27,13 @@ const APPEARANCE_OPTIONS = [
 
 export function SettingsScreen() {
     const navigation = useNavigation();
-    const { campusId, appearance, updateSettings } = useSettings();
+    const { appearance, updateSettings } = useSettings();
     const temperatureUnits = useTemperatureUnits();
 
     return (
         <Screen title="Settings">
             <ScreenScrollView>
-                <AccountSection campusId={campusId} />
+                <AccountSection />
                 <SectionHeader title="Preferences" />
                 <RowGroup>
                     <DefaultCampusRow />
@@ -50,8 +51,9 @@ export function SettingsScreen() {
                         value={appearance}
                         onChange={value => updateSettings({ appearance: value })}
                     />
+                    <StepFreeRow />
                 </RowGroup>
-                <AlertSettingsSection campusId={campusId} />
+                <AlertSettingsSection />
                 <SectionHeader title="App" />
                 <RowGroup>
                     <ClearCacheRow />

@@ -5,6 +5,7 @@ import {
     buildWalkingRoute,
     stubMapApi,
 } from '../../../../../dev/testing/mapBuilders';
+import { setFontScale } from '../../../../../dev/testing/fontScale';
 import { createMapServices, pressControl } from '../../../../../dev/testing/mapInteractions';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
 import { BuildingScreen } from '../BuildingScreen';
@@ -16,12 +17,16 @@ function renderBuilding({ buildingId = 'north-lib', ...options } = {}) {
 beforeEach(() => stubMapApi());
 
 describe('BuildingScreen', () => {
-    it("shows the building's code, hours and departments", async () => {
-        await renderBuilding();
-        expect(await screen.findByText('LIB')).toBeOnTheScreen();
-        expect(screen.getByText('Mon–Fri 7 AM – midnight')).toBeOnTheScreen();
-        expect(screen.getByText('Writing Center')).toBeOnTheScreen();
-    });
+    it.each([1, 2])(
+        "shows the building's code, hours and departments at font scale %d",
+        async fontScale => {
+            setFontScale(fontScale);
+            await renderBuilding();
+            expect(await screen.findByText('LIB')).toBeOnTheScreen();
+            expect(screen.getByText('Mon–Fri 7 AM – midnight')).toBeOnTheScreen();
+            expect(screen.getByText('Writing Center')).toBeOnTheScreen();
+        },
+    );
 
     it('shows the walking time when location is already permitted', async () => {
         stubApi('GET /route', buildWalkingRoute());

@@ -55,13 +55,17 @@ test('EventsScreen drops an event when it ends, without a refetch', async () => 
     expect(screen.getByText('No upcoming events')).toBeOnTheScreen();
 });
 
-test('EventScreen shows the time, place and description', async () => {
-    await renderScreen(EventScreen, { params });
+test.each([1, 2])(
+    'EventScreen shows the time, place and description at font scale %d',
+    async fontScale => {
+        setFontScale(fontScale);
+        await renderScreen(EventScreen, { params });
 
-    expect(await screen.findByText('12:00 – 2:00 PM')).toBeOnTheScreen();
-    expect(screen.getByText('Student Union')).toBeOnTheScreen();
-    expect(screen.getByText('Meet 120 clubs.')).toBeOnTheScreen();
-});
+        expect(await screen.findByText('12:00 – 2:00 PM')).toBeOnTheScreen();
+        expect(screen.getByText('Student Union')).toBeOnTheScreen();
+        expect(screen.getByText('Meet 120 clubs.')).toBeOnTheScreen();
+    },
+);
 
 test("EventScreen opens directions to the event's building", async () => {
     const { getCurrentRoute } = await renderScreen(EventScreen, { params });
@@ -69,6 +73,15 @@ test("EventScreen opens directions to the event's building", async () => {
     fireEvent.press(await screen.findByRole('button', { name: 'Directions' }));
 
     expect(getCurrentRoute()).toEqual({ name: 'Directions', params: { buildingId: 'north-uni' } });
+});
+
+test('EventScreen disables Directions offline', async () => {
+    const { services } = await renderScreen(EventScreen, { params });
+    await screen.findByText('Spring club fair');
+
+    act(() => services.network.setOnline(false));
+
+    expect(screen.getByRole('button', { name: 'Directions' })).toBeDisabled();
 });
 
 test('EventScreen offers no directions without a building', async () => {

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { stubApi, stubApiError } from '../../../../../dev/testing/api';
+import { CAMPUSES } from '../../../../../dev/testing/contentBuilders';
+import { setFontScale } from '../../../../../dev/testing/fontScale';
 import { buildParkingLot } from '../../../../../dev/testing/mapBuilders';
 import { pressControl } from '../../../../../dev/testing/mapInteractions';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
@@ -43,6 +45,14 @@ describe('ParkingScreen', () => {
         expect(getLotNames()).toEqual(['Staff Lot']);
     });
 
+    it("switches to another campus's lots from the header", async () => {
+        stubApi('GET /campuses', CAMPUSES);
+        await renderParking();
+        await pressControl('North Campus, change campus');
+        await pressControl(/Harbor Campus/, 'radio');
+        expect(await screen.findByRole('heading', { name: 'Shore Lot' })).toBeOnTheScreen();
+    });
+
     it('opens a lot on the map', async () => {
         const { getCurrentRoute } = await renderParking();
         await pressControl('Map: Staff Lot');
@@ -52,7 +62,8 @@ describe('ParkingScreen', () => {
         });
     });
 
-    it('opens directions to a lot', async () => {
+    it.each([1, 2])('opens directions to a lot at font scale %d', async fontScale => {
+        setFontScale(fontScale);
         const { getCurrentRoute } = await renderParking();
         await pressControl('Walk: Staff Lot');
         expect(getCurrentRoute()).toEqual({

@@ -3,6 +3,7 @@ import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native
 import { setUpContent } from '../../../../../dev/testing/contentBuilders';
 import { setFontScale } from '../../../../../dev/testing/fontScale';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
+import { useMapPreferenceStore } from '../../../stores/mapPreferenceStore';
 import { useSettingsStore } from '../../../stores/settingsStore';
 import { darkColors } from '../../../theme/colors';
 import { AboutScreen } from '../AboutScreen';
@@ -42,6 +43,14 @@ test.each([1, 2])(
     },
 );
 
+test('SettingsScreen stores the step-free preference', async () => {
+    await renderSettings();
+
+    fireEvent(screen.getByRole('switch', { name: 'Step-free routes' }), 'valueChange', true);
+
+    expect(useMapPreferenceStore.getState().isStepFree).toBe(true);
+});
+
 test('SettingsScreen applies the dark appearance at once', async () => {
     await renderSettings();
     await chooseOption('Appearance', 'Dark');
@@ -67,7 +76,8 @@ test.each([
     },
 );
 
-test('AboutScreen shows the app version', async () => {
+test.each([1, 2])('AboutScreen shows the app version at font scale %d', async fontScale => {
+    setFontScale(fontScale);
     await renderScreen(AboutScreen);
 
     expect(screen.getByText('Version 1.2.3')).toBeOnTheScreen();
