@@ -13,12 +13,12 @@ export function ChipRow({ options, value, onChange, isInset = true, 'aria-label'
             horizontal
             showsHorizontalScrollIndicator={false}
             keyboardShouldPersistTaps="handled"
-            style={styles.scrollView}
+            style={[styles.scrollView, !isInset && styles.edgeToEdge]}
         >
             <View
                 role="radiogroup"
                 aria-label={ariaLabel}
-                style={[styles.row, isInset && styles.inset]}
+                style={[styles.row, isInset && styles.bottomGap]}
             >
                 {options.map(option => (
                     <Chip
@@ -53,6 +53,13 @@ ChipRow.propTypes = {
 
 const styles = StyleSheet.create({
     scrollView: { flexGrow: 0, flexShrink: 0 },
-    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-    inset: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.sm,
+        paddingHorizontal: spacing.lg,
+    },
+    // Cancels the parent's page margin, so that the chips scroll to the screen's edges.
+    edgeToEdge: { marginHorizontal: -spacing.lg },
+    bottomGap: { paddingBottom: spacing.md },
 });

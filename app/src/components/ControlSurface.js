@@ -22,9 +22,10 @@ export function ControlSurface({
     ...touchableProps
 }) {
     const { colors, shadow } = useAppTheme();
+    const borderColor = isFloating ? colors.floatingBorder : colors.border;
     const fillStyles = {
         accent: { backgroundColor: colors.accent },
-        surface: { backgroundColor: colors.surface, borderColor: colors.border, borderWidth: 1 },
+        surface: { backgroundColor: colors.surface, borderColor, borderWidth: 1 },
     };
 
     return (

@@ -31,7 +31,11 @@ export function ListRow({
     const isValueStacked = width / fontScale < MIN_INLINE_VALUE_WIDTH;
     const Container = onPress ? Touchable : View;
     const valueText = value ? (
-        <AppText color="textSecondary" style={!isValueStacked && styles.inlineValue}>
+        <AppText
+            variant={isValueStacked ? 'secondary' : 'body'}
+            color="textSecondary"
+            style={!isValueStacked && styles.inlineValue}
+        >
             {value}
         </AppText>
     ) : null;

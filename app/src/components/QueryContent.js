@@ -31,7 +31,7 @@ function getPlaceholderProps(failure, subject) {
 export function QueryContent({
     query,
     skeleton = <ListSkeleton />,
-    subject = 'this',
+    subject,
     isCompact = false,
     hasStatusBar = true,
     children,
@@ -66,7 +66,7 @@ export function QueryContent({
 QueryContent.propTypes = {
     query: queryPropType.isRequired,
     skeleton: PropTypes.node,
-    subject: PropTypes.string,
+    subject: PropTypes.string.isRequired,
     isCompact: PropTypes.bool,
     hasStatusBar: PropTypes.bool,
     children: PropTypes.func.isRequired,

@@ -16,6 +16,7 @@ import { useRefreshControl } from './useRefreshControl';
  */
 export function QueryList({
     query,
+    subject,
     items,
     renderItem,
     skeleton,
@@ -40,7 +41,7 @@ export function QueryList({
 
     if (items.length === 0) {
         return (
-            <QueryScrollView query={query} skeleton={skeleton} header={header}>
+            <QueryScrollView query={query} subject={subject} skeleton={skeleton} header={header}>
                 {() => empty}
             </QueryScrollView>
         );
@@ -83,6 +84,7 @@ export function QueryList({
 
 QueryList.propTypes = {
     query: queryPropType.isRequired,
+    subject: PropTypes.string.isRequired,
     items: PropTypes.arrayOf(PropTypes.object).isRequired,
     renderItem: PropTypes.func.isRequired,
     skeleton: PropTypes.node,

@@ -5,11 +5,11 @@ import { QueryContent } from './QueryContent';
 import { ScreenScrollView } from './ScreenScrollView';
 
 /** A scrolling screen body for one query, with pull to refresh. */
-export function QueryScrollView({ query, skeleton, header, footer, children }) {
+export function QueryScrollView({ query, subject, skeleton, header, footer, children }) {
     return (
         <ScreenScrollView onRefresh={query.refetch}>
             {header}
-            <QueryContent query={query} skeleton={skeleton}>
+            <QueryContent query={query} subject={subject} skeleton={skeleton}>
                 {children}
             </QueryContent>
             {footer}
@@ -19,6 +19,7 @@ export function QueryScrollView({ query, skeleton, header, footer, children }) {
 
 QueryScrollView.propTypes = {
     query: queryPropType.isRequired,
+    subject: PropTypes.string.isRequired,
     skeleton: PropTypes.node,
     header: PropTypes.node,
     footer: PropTypes.node,

@@ -12,7 +12,7 @@ const ERROR_BAR = "Couldn't refresh. Showing saved information.";
 
 function FirstCampusName() {
     return (
-        <QueryContent query={useCampuses()}>
+        <QueryContent query={useCampuses()} subject="the campuses">
             {campuses => <Text>{campuses[0].name}</Text>}
         </QueryContent>
     );

@@ -5,6 +5,7 @@ import { Placeholder } from '../../components/Placeholder';
 import { QueryScrollView } from '../../components/QueryScrollView';
 import { Screen } from '../../components/Screen';
 import { useAlert } from '../../hooks/useAlert';
+import { EmergencyButton } from '../emergency/EmergencyButton';
 import { AlertDetail } from './AlertDetail';
 
 export function AlertScreen() {
@@ -13,7 +14,7 @@ export function AlertScreen() {
     const isUnknownAlert = !alert && query.error?.code === 'alert_not_found';
 
     return (
-        <Screen title="Alert">
+        <Screen title="Alert" headerActions={<EmergencyButton />}>
             {isUnknownAlert ? (
                 <Placeholder
                     icon="notifications-off-outline"
@@ -25,6 +26,7 @@ export function AlertScreen() {
             ) : (
                 <QueryScrollView
                     query={{ ...query, data: alert }}
+                    subject="this alert"
                     skeleton={<CardSkeleton count={3} height={130} />}
                 >
                     {() => <AlertDetail alert={alert} currentTime={currentTime} />}

@@ -29,7 +29,7 @@ export function EndpointCard({ start, destination, onEdit, onSwap }) {
             style={[
                 styles.card,
                 shadow,
-                { backgroundColor: colors.surface, borderColor: colors.border },
+                { backgroundColor: colors.surface, borderColor: colors.floatingBorder },
             ]}
         >
             <View style={styles.fill}>

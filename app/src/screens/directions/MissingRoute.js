@@ -12,6 +12,11 @@ import { planPropType } from './directionsPropTypes';
 export function MissingRoute({ plan, onAcceptStairs, onEditEndpoint }) {
     const openUrl = useOpenUrl();
     const errorCode = plan.query.error?.code;
+    const mapsAppButtonProps = {
+        label: 'Open in Maps',
+        icon: 'open-outline',
+        onPress: () => openUrl(buildMapsAppUrl(plan, Platform.OS)),
+    };
     const chooseStartButton = (
         <Button
             variant="secondary"
@@ -60,11 +65,7 @@ export function MissingRoute({ plan, onAcceptStairs, onEditEndpoint }) {
                     title="No walking route"
                     subtitle="Directions here cover the paths of one campus. Your maps app can get you there."
                 />
-                <Button
-                    label="Open in Maps"
-                    icon="open-outline"
-                    onPress={() => openUrl(buildMapsAppUrl(plan, Platform.OS))}
-                />
+                <Button {...mapsAppButtonProps} />
                 {chooseStartButton}
             </>
         );
@@ -87,9 +88,17 @@ export function MissingRoute({ plan, onAcceptStairs, onEditEndpoint }) {
         );
     }
     return (
-        <QueryContent isCompact query={plan.query} skeleton={<ListSkeleton rowCount={5} />}>
-            {() => null}
-        </QueryContent>
+        <>
+            <QueryContent
+                isCompact
+                query={plan.query}
+                subject="the route"
+                skeleton={<ListSkeleton rowCount={5} />}
+            >
+                {() => null}
+            </QueryContent>
+            {plan.query.isError && <Button variant="secondary" {...mapsAppButtonProps} />}
+        </>
     );
 }
 

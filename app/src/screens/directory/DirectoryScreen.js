@@ -6,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SearchField } from '../../components/SearchField';
 import { usePeopleSearch } from '../../hooks/usePeopleSearch';
+import { useSavedContacts } from '../../hooks/useSavedContacts';
 import { isSearchable, MAX_SEARCH_LENGTH, PERSON_TYPE_LABELS } from '../../lib/people';
 import { spacing } from '../../theme/tokens';
 import { SignInPrompt } from '../auth/SignInPrompt';
@@ -21,6 +22,7 @@ export function DirectoryScreen() {
     const [typedText, setTypedText] = useState('');
     const [personType, setPersonType] = useState(null);
     const { query, searchText, isSignInRequired } = usePeopleSearch(typedText, personType);
+    const { savedContacts } = useSavedContacts();
 
     function selectFilter(value) {
         Keyboard.dismiss();
@@ -55,6 +57,8 @@ export function DirectoryScreen() {
         <Screen title="Directory">
             <SearchField
                 placeholder="Name, department or title"
+                // The keyboard would cover the saved contacts that are listed before a search.
+                autoFocus={savedContacts.length === 0}
                 value={typedText}
                 onChangeText={setTypedText}
                 maxLength={MAX_SEARCH_LENGTH}

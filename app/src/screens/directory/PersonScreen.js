@@ -41,7 +41,7 @@ export function PersonScreen() {
                     <UnavailablePerson />
                 </ScreenScrollView>
             ) : (
-                <QueryScrollView query={query} skeleton={<PersonSkeleton />}>
+                <QueryScrollView query={query} subject="this person" skeleton={<PersonSkeleton />}>
                     {person => <PersonDetail person={person} savedContact={savedContact} />}
                 </QueryScrollView>
             )}

@@ -36,6 +36,7 @@ export function SearchResults({ query, searchText, isFiltered, onClearFilter }) 
         <QueryList
             key={searchText}
             query={query}
+            subject="search results"
             items={people}
             keyExtractor={person => person.id}
             keyboardDismissMode="on-drag"

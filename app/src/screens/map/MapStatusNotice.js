@@ -13,6 +13,7 @@ export function MapStatusNotice({ campusId }) {
         <QueryContent
             isCompact
             query={query}
+            subject="the campus map"
             skeleton={
                 <Notice tone="inverse" icon="map-outline" message="Loading the campus map…" />
             }

@@ -23,7 +23,12 @@ export function MissingDetail({ query, subject, closeButton }) {
                 {query.error?.status === 404 ? (
                     notFoundPlaceholder
                 ) : (
-                    <QueryContent isCompact query={query} skeleton={<ListSkeleton rowCount={2} />}>
+                    <QueryContent
+                        isCompact
+                        query={query}
+                        subject={`this ${subject}`}
+                        skeleton={<ListSkeleton rowCount={2} />}
+                    >
                         {() => notFoundPlaceholder}
                     </QueryContent>
                 )}

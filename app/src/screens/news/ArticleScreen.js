@@ -40,7 +40,11 @@ export function ArticleScreen() {
                 )
             }
         >
-            <QueryScrollView query={query} skeleton={<DetailSkeleton blockHeight={238} />}>
+            <QueryScrollView
+                query={query}
+                subject="this story"
+                skeleton={<DetailSkeleton blockHeight={238} />}
+            >
                 {article => <ArticleBody article={article} />}
             </QueryScrollView>
         </Screen>

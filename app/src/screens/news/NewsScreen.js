@@ -26,6 +26,7 @@ export function NewsScreen() {
         <Screen title="News">
             <QueryList
                 query={query}
+                subject="the news"
                 items={articles}
                 keyExtractor={article => article.id}
                 getItemType={(article, index) => (index === 0 ? 'lead' : 'row')}

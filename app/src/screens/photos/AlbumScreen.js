@@ -36,6 +36,7 @@ export function AlbumScreen() {
         <Screen title="Album">
             <QueryGrid
                 query={query}
+                subject="this album"
                 items={album?.photos ?? []}
                 columnCount={3}
                 gap={spacing.xs}

@@ -20,7 +20,11 @@ export function PhotoViewerScreen() {
     if (photoIndex === -1) {
         return (
             <Screen title="Photo">
-                <QueryScrollView query={query} skeleton={<CardSkeleton height={320} />}>
+                <QueryScrollView
+                    query={query}
+                    subject="this photo"
+                    skeleton={<CardSkeleton height={320} />}
+                >
                     {() => (
                         <Placeholder
                             icon="image-outline"

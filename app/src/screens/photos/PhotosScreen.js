@@ -42,6 +42,7 @@ export function PhotosScreen() {
         <Screen title="Photos">
             <QueryGrid
                 query={query}
+                subject="the albums"
                 items={query.data ?? []}
                 columnCount={isLargeText ? 1 : 2}
                 gap={spacing.md}

@@ -50,7 +50,11 @@ export function WeatherScreen() {
 
     return (
         <Screen title="Weather" headerActions={<TemperatureUnitsPicker />}>
-            <QueryScrollView query={query} skeleton={<CardSkeleton count={3} height={186} />}>
+            <QueryScrollView
+                query={query}
+                subject="the weather"
+                skeleton={<CardSkeleton count={3} height={186} />}
+            >
                 {renderCards}
             </QueryScrollView>
         </Screen>

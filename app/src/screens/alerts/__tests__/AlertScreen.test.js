@@ -78,3 +78,13 @@ test('AlertScreen leads from an unknown alert to the alert list', async () => {
 
     expect(getCurrentRoute()).toEqual({ name: 'Emergency', params: { tab: 'alerts' } });
 });
+
+test('AlertScreen leads to Emergency when the alert cannot load', async () => {
+    stubApiOffline('GET /alerts/gas-leak');
+    const { getCurrentRoute } = await renderAlertScreen();
+    await screen.findByText("You're offline");
+
+    fireEvent.press(screen.getByRole('button', { name: 'Emergency help' }));
+
+    expect(getCurrentRoute().name).toBe('Emergency');
+});

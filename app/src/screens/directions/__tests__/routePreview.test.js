@@ -12,6 +12,7 @@ import {
     moveUser,
     pressControl,
 } from '../../../../../dev/testing/mapInteractions';
+import { setFontScale } from '../../../../../dev/testing/fontScale';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
 import { DirectionsScreen } from '../DirectionsScreen';
 
@@ -43,7 +44,8 @@ describe('route preview', () => {
         });
     });
 
-    it('draws the whole line', async () => {
+    it.each([1, 2])('draws the whole line at font scale %d', async fontScale => {
+        setFontScale(fontScale);
         await renderDirections();
         await findRoute();
         await waitFor(() =>
@@ -104,6 +106,13 @@ describe('route preview', () => {
 
     it('offers the maps app when there is no walking route', async () => {
         stubApiError('GET /route', 404, 'walking_route_not_found');
+        const { services } = await renderDirections();
+        await pressControl('Open in Maps');
+        expect(services.linking.openedUrls).toEqual([expect.stringMatching(/^https:.*=38\.214/)]);
+    });
+
+    it('offers the maps app after a server error', async () => {
+        stubApiError('GET /route');
         const { services } = await renderDirections();
         await pressControl('Open in Maps');
         expect(services.linking.openedUrls).toEqual([expect.stringMatching(/^https:.*=38\.214/)]);

@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Contact } from 'expo-contacts';
+import { startActivityAsync } from 'expo-intent-launcher';
+import { Platform } from 'react-native';
 
 import { stubApi, stubApiError, stubApiOffline } from '../../../../../dev/testing/api';
 import { buildAuthSession } from '../../../../../dev/testing/authSession';
@@ -96,7 +98,9 @@ describe('Save contact', () => {
             expect(getSavedContacts()).toEqual([
                 buildSavedContact({ note: '<b>Transcripts</b>', addedAt: expect.any(String) }),
             ]);
-            expect(Contact.presentCreateForm).toHaveBeenCalledTimes(1);
+            expect(
+                Platform.select({ ios: Contact.presentCreateForm, android: startActivityAsync }),
+            ).toHaveBeenCalledTimes(1);
         },
     );
 

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { stubApiError, stubApiPending } from '../../../../../dev/testing/api';
 import { setAppState } from '../../../../../dev/testing/appState';
+import { setFontScale } from '../../../../../dev/testing/fontScale';
 import { offsetCoordinates, stubMapApi } from '../../../../../dev/testing/mapBuilders';
 import {
     advanceSeconds,
@@ -37,7 +38,8 @@ describe('MapScreen selection', () => {
         expect(getPinNames()).toEqual(['Main Library', 'Science Hall']);
     });
 
-    it('opens the building under a press', async () => {
+    it.each([1, 2])('opens the building under a press at font scale %d', async fontScale => {
+        setFontScale(fontScale);
         await renderMap();
         pressMap([130, 100]);
         expect(await screen.findByRole('heading', { name: 'Main Library' })).toBeOnTheScreen();

@@ -100,15 +100,19 @@ test('ArticleScreen shows markup as text', async () => {
     expect(screen.getByText('<p>Tom &amp; Ann</p>')).toBeOnTheScreen();
 });
 
-test("ArticleScreen shares the article's address", async () => {
-    const { services } = await renderScreen(ArticleScreen, { params });
+test.each([1, 2])(
+    "ArticleScreen shares the article's address at font scale %d",
+    async fontScale => {
+        setFontScale(fontScale);
+        const { services } = await renderScreen(ArticleScreen, { params });
 
-    await fireEventAsync.press(await screen.findByRole('button', { name: 'Share article' }));
+        await fireEventAsync.press(await screen.findByRole('button', { name: 'Share article' }));
 
-    expect(services.sharing.sharedLinks).toEqual([
-        { title: 'Clock tower reopens', url: 'https://news.example/clock-tower' },
-    ]);
-});
+        expect(services.sharing.sharedLinks).toEqual([
+            { title: 'Clock tower reopens', url: 'https://news.example/clock-tower' },
+        ]);
+    },
+);
 
 test('ArticleScreen says when the article was removed', async () => {
     stubApiError('GET /news/clock-tower', 404, 'news_item_not_found');

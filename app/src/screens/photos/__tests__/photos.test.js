@@ -36,16 +36,22 @@ test('PhotosScreen shows an empty state when there are no albums', async () => {
     expect(await screen.findByText('No photos yet')).toBeOnTheScreen();
 });
 
-test('AlbumScreen opens the viewer on the pressed photo', async () => {
-    const { getCurrentRoute } = await renderScreen(AlbumScreen, { params: { albumId: 'autumn' } });
+test.each([1, 2])(
+    'AlbumScreen opens the viewer on the pressed photo at font scale %d',
+    async fontScale => {
+        setFontScale(fontScale);
+        const { getCurrentRoute } = await renderScreen(AlbumScreen, {
+            params: { albumId: 'autumn' },
+        });
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Pier' }));
+        fireEvent.press(await screen.findByRole('button', { name: 'Pier' }));
 
-    expect(getCurrentRoute()).toEqual({
-        name: 'PhotoViewer',
-        params: { albumId: 'autumn', photoId: 'pier' },
-    });
-});
+        expect(getCurrentRoute()).toEqual({
+            name: 'PhotoViewer',
+            params: { albumId: 'autumn', photoId: 'pier' },
+        });
+    },
+);
 
 test('AlbumScreen says when the album was removed', async () => {
     await renderScreen(AlbumScreen, { params: { albumId: 'removed' } });
@@ -63,13 +69,17 @@ test('the viewer advances the caption and counter, and stops at the last photo',
     expect(getButton('Next photo')).toBeDisabled();
 });
 
-test('the viewer shares the full-size photo on screen', async () => {
-    const { services } = await renderViewer();
+test.each([1, 2])(
+    'the viewer shares the full-size photo on screen at font scale %d',
+    async fontScale => {
+        setFontScale(fontScale);
+        const { services } = await renderViewer();
 
-    await fireEventAsync.press(getButton('Share photo'));
+        await fireEventAsync.press(getButton('Share photo'));
 
-    expect(services.sharing.sharedPhotoUrls).toEqual(['https://images.example/Library.jpg']);
-});
+        expect(services.sharing.sharedPhotoUrls).toEqual(['https://images.example/Library.jpg']);
+    },
+);
 
 test('the viewer disables sharing offline', async () => {
     const { services } = await renderViewer();

@@ -1,0 +1,19 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { ALERT_CAMPUSES, ALERT_CATEGORIES } from '../../../../../dev/testing/alertBuilders';
+import { stubApi } from '../../../../../dev/testing/api';
+import { setFontScale } from '../../../../../dev/testing/fontScale';
+import { renderScreen } from '../../../../../dev/testing/renderScreen';
+import { AlertSettingsScreen } from '../AlertSettingsScreen';
+
+test('AlertSettingsScreen turns a category on at 200% text size', async () => {
+    setFontScale(2);
+    stubApi('GET /campuses', ALERT_CAMPUSES);
+    stubApi('GET /alert-categories', ALERT_CATEGORIES);
+    const { label } = ALERT_CATEGORIES.find(({ severity }) => severity === 'info');
+    await renderScreen(AlertSettingsScreen);
+
+    fireEvent.press(await screen.findByText(label));
+
+    expect(screen.getByRole('switch', { name: label })).toBeChecked();
+});
