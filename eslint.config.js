@@ -14,6 +14,7 @@ const DEVICE_MODULES = [
     'expo-device',
     'expo-file-system',
     'expo-haptics',
+    'expo-intent-launcher',
     'expo-keep-awake',
     'expo-linking',
     'expo-localization',

@@ -22,6 +22,9 @@ jest.mock('expo-haptics', () => ({
     notificationAsync: jest.fn(async () => {}),
     selectionAsync: jest.fn(async () => {}),
 }));
+jest.mock('expo-intent-launcher', () => ({
+    startActivityAsync: jest.fn(async () => ({ resultCode: 0 })),
+}));
 jest.mock('expo-keep-awake', () => ({
     activateKeepAwakeAsync: jest.fn(async () => {}),
     deactivateKeepAwake: jest.fn(async () => {}),
