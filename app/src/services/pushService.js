@@ -2,6 +2,12 @@ import * as Device from 'expo-device';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import {
+    canShowNotifications,
+    isChannelBlocked,
+    subscribeToNotificationTaps,
+} from './notifications';
+
 // These ids must match the ones that the server sends in integrations/push_gateway.py.
 const EMERGENCY_CHANNEL_ID = 'emergencies';
 const DEFAULT_CHANNEL_ID = 'alerts';
@@ -28,13 +34,13 @@ async function createAndroidChannels() {
 
 async function isEmergencyChannelBlocked() {
     if (Platform.OS !== 'android') return false;
-    const channel = await Notifications.getNotificationChannelAsync(EMERGENCY_CHANNEL_ID);
-    return channel?.importance === Notifications.AndroidImportance.NONE;
+    return isChannelBlocked(await Notifications.getNotificationChannelAsync(EMERGENCY_CHANNEL_ID));
 }
 
-async function convertPermissionResponse({ granted, canAskAgain }) {
-    if (!granted) return canAskAgain ? 'undetermined' : 'denied';
-    return (await isEmergencyChannelBlocked()) ? 'denied' : 'granted';
+async function toPermissionStatus(response) {
+    if (!response.granted) return response.canAskAgain ? 'undetermined' : 'denied';
+    const isBlocked = !canShowNotifications(response) || (await isEmergencyChannelBlocked());
+    return isBlocked ? 'denied' : 'granted';
 }
 
 /** iOS neither resolves nor rejects the request while it cannot reach APNs. */
@@ -48,12 +54,6 @@ function getTokenWithTimeout() {
             .then(resolve, reject)
             .finally(() => clearTimeout(timer));
     });
-}
-
-/** Returns the notification's data when it is an alert, and null for an event reminder. */
-function getAlertData(notification) {
-    const { data } = notification.request.content;
-    return data?.alertId ? data : null;
 }
 
 /**
@@ -73,13 +73,13 @@ export function createPushService() {
 
     return {
         async getPermissionStatus() {
-            return convertPermissionResponse(await Notifications.getPermissionsAsync());
+            return toPermissionStatus(await Notifications.getPermissionsAsync());
         },
 
         async requestPermission() {
             // Android 13 shows the permission prompt only once a channel exists.
             await createAndroidChannels();
-            return convertPermissionResponse(await Notifications.requestPermissionsAsync());
+            return toPermissionStatus(await Notifications.requestPermissionsAsync());
         },
 
         /** Resolves to {pushToken, platform}, or to null on a simulator. */
@@ -101,22 +101,17 @@ export function createPushService() {
          * tapped, including the tap that started the app.
          */
         onMessage(listener) {
-            function handleResponse(response) {
-                const data = response && getAlertData(response.notification);
-                if (!data) return;
-                Notifications.clearLastNotificationResponse();
-                listener({ data, isTapped: true });
-            }
-
-            const subscriptions = [
-                Notifications.addNotificationReceivedListener(notification => {
-                    const data = getAlertData(notification);
-                    if (data) listener({ data, isTapped: false });
-                }),
-                Notifications.addNotificationResponseReceivedListener(handleResponse),
-            ];
-            handleResponse(Notifications.getLastNotificationResponse());
-            return () => subscriptions.forEach(subscription => subscription.remove());
+            const subscription = Notifications.addNotificationReceivedListener(({ request }) => {
+                const { data } = request.content;
+                if (data?.alertId) listener({ data, isTapped: false });
+            });
+            const unsubscribeFromTaps = subscribeToNotificationTaps('alertId', data =>
+                listener({ data, isTapped: true }),
+            );
+            return () => {
+                subscription.remove();
+                unsubscribeFromTaps();
+            };
         },
     };
 }

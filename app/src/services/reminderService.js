@@ -1,6 +1,12 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import {
+    canShowNotifications,
+    isChannelBlocked,
+    subscribeToNotificationTaps,
+} from './notifications';
+
 const CHANNEL_ID = 'reminders';
 
 /** Resolves to whether the app may show reminders. */
@@ -11,12 +17,11 @@ async function requestPermission() {
             name: 'Event reminders',
             importance: Notifications.AndroidImportance.HIGH,
         });
-        if (channel?.importance === Notifications.AndroidImportance.NONE) {
+        if (isChannelBlocked(channel)) {
             return false;
         }
     }
-    const { granted } = await Notifications.requestPermissionsAsync();
-    return granted;
+    return canShowNotifications(await Notifications.requestPermissionsAsync());
 }
 
 /** Replaces any pending notification that has `notificationId`. `time` is on the device clock. */
@@ -34,17 +39,7 @@ async function scheduleNotification({ notificationId, eventId, title, body, time
 
 /** Calls `listener(eventId)` for each tapped reminder, including the tap that started the app. */
 function onNotificationTap(listener) {
-    function handleResponse(response) {
-        const eventId = response?.notification.request.content.data?.eventId;
-        if (eventId) {
-            Notifications.clearLastNotificationResponse();
-            listener(eventId);
-        }
-    }
-
-    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
-    handleResponse(Notifications.getLastNotificationResponse());
-    return () => subscription.remove();
+    return subscribeToNotificationTaps('eventId', ({ eventId }) => listener(eventId));
 }
 
 export function createReminderService() {

@@ -52,6 +52,7 @@ test.each([
     [{ granted: true, canAskAgain: true }, 'granted'],
     [{ granted: false, canAskAgain: true }, 'undetermined'],
     [{ granted: false, canAskAgain: false }, 'denied'],
+    [{ granted: true, status: 'denied', canAskAgain: true }, 'denied'],
 ])('getPermissionStatus maps %j to %s', async (response, expectedStatus) => {
     jest.mocked(Notifications.getPermissionsAsync).mockResolvedValueOnce(response);
 

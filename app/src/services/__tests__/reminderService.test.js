@@ -26,6 +26,15 @@ test('requestPermission resolves to false when the Android channel is turned off
     expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
 });
 
+test("requestPermission resolves to false when the app's notifications are switched off", async () => {
+    Notifications.requestPermissionsAsync.mockResolvedValueOnce({
+        granted: true,
+        status: 'denied',
+    });
+
+    expect(await reminderService.requestPermission()).toBe(false);
+});
+
 test('scheduleNotification uses a date trigger and notificationId as the identifier', async () => {
     await reminderService.scheduleNotification({
         notificationId: 'event-reminder:fair',
