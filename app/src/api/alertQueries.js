@@ -8,14 +8,14 @@ import { zAlert, zAlertCategoryList } from './generated/schemas';
 export const ALERTS_QUERY_KEY = ['alerts'];
 
 // Validates each alert separately, so that an invalid one hides no other.
-const alertListSchema = z
+const zValidAlertList = z
     .array(zAlert.nullable().catch(null))
     .transform(alerts => alerts.filter(alert => alert !== null));
 
 export function buildAlertListQuery(apiClient) {
     return queryOptions({
         queryKey: [...ALERTS_QUERY_KEY, 'list'],
-        queryFn: ({ signal }) => apiClient.get('/alerts', { schema: alertListSchema, signal }),
+        queryFn: ({ signal }) => apiClient.get('/alerts', { schema: zValidAlertList, signal }),
         meta: { persistence: 'storage' },
     });
 }

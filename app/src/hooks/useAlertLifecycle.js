@@ -13,9 +13,9 @@ const POLL_INTERVAL_MS = 30_000;
 /** The alert work that runs on every screen. Mounted once, when the navigator is ready. */
 export function useAlertLifecycle() {
     const campusId = useSelectedCampusId();
-    const { activeAlerts } = useAlerts({ refetchInterval: POLL_INTERVAL_MS });
+    const { query, activeAlerts } = useAlerts({ refetchInterval: POLL_INTERVAL_MS });
     useAlertAnnouncements(selectBannerAlerts(activeAlerts, campusId));
-    usePushMessages();
+    usePushMessages(query.dataUpdatedAt);
     useDefaultSubscriptions();
     useDeviceSync();
     useEmergencyContentRefresh();

@@ -7,12 +7,18 @@ import { parsePushedAlert } from '../lib/pushedAlerts';
 import { useReceivedPushStore } from '../stores/receivedPushStore';
 import { useServices } from './useServices';
 
-/** Shows each pushed alert without waiting for the server, and opens the one that is tapped. */
-export function usePushMessages() {
+/**
+ * Shows each pushed alert without waiting for the server, and opens the one that is tapped.
+ * `listFetchedAt` is when the alert list was last downloaded.
+ */
+export function usePushMessages(listFetchedAt) {
     const { push } = useServices();
     const navigation = useNavigation();
     const queryClient = useQueryClient();
-    const addReceivedPush = useReceivedPushStore(state => state.addReceivedPush);
+    const { addReceivedPush, removeSupersededPushes } = useReceivedPushStore();
+
+    // A push that outlived the cached list would show an alert that has ended as active again.
+    useEffect(() => removeSupersededPushes(listFetchedAt), [listFetchedAt, removeSupersededPushes]);
 
     useEffect(
         () =>

@@ -5,9 +5,9 @@ import { MINUTE_MS } from './dateTime';
 // Longer than any cache between the database and the app, plus one request timeout.
 const LIST_LAG_MS = MINUTE_MS;
 
-const timestampSchema = z.iso.datetime({ offset: true });
+const zTimestamp = z.iso.datetime({ offset: true });
 
-const pushDataSchema = z.object({
+const zPushData = z.object({
     alertId: z.string(),
     campusId: z.string().nullable().default(null),
     severity: z.enum(['emergency', 'advisory', 'info']),
@@ -15,14 +15,14 @@ const pushDataSchema = z.object({
     title: z.string(),
     body: z.string(),
     status: z.enum(['active', 'cancelled']),
-    issuedAt: timestampSchema,
-    updatedAt: timestampSchema,
-    expiresAt: timestampSchema.nullable().default(null),
+    issuedAt: zTimestamp,
+    updatedAt: zTimestamp,
+    expiresAt: zTimestamp.nullable().default(null),
 });
 
 /** Builds an alert from a notification's data, or returns null when the data is invalid. */
 export function parsePushedAlert(data) {
-    const result = pushDataSchema.safeParse(data);
+    const result = zPushData.safeParse(data);
     if (!result.success) return null;
     const { alertId, body, ...fields } = result.data;
     // The text of an all-clear is the cancellation message, not the alert's own body.
@@ -43,13 +43,15 @@ export function selectLatestVersions(alerts) {
     return [...alertsById.values()];
 }
 
-/**
- * Adds the alerts of receivedPushes that listedAlerts may not reflect yet. A list fetched well
- * after a push overrules it. listFetchedAt and receivedAt are in ms on the device's clock.
- */
+/** A list fetched well after a push overrules it. Both times are in ms on the device's clock. */
+export function isPushSuperseded({ receivedAt }, listFetchedAt) {
+    return listFetchedAt >= receivedAt + LIST_LAG_MS;
+}
+
+/** Adds the alerts of receivedPushes that listedAlerts may not reflect yet. */
 export function mergePushedAlerts(listedAlerts, listFetchedAt, receivedPushes) {
     const pushedAlerts = receivedPushes
-        .filter(({ receivedAt }) => listFetchedAt < receivedAt + LIST_LAG_MS)
+        .filter(receivedPush => !isPushSuperseded(receivedPush, listFetchedAt))
         .map(({ alert }) => alert);
     return selectLatestVersions([...listedAlerts, ...pushedAlerts]);
 }

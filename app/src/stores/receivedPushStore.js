@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { zAlert } from '../api/generated/schemas';
+import { isPushSuperseded } from '../lib/pushedAlerts';
 import { createPersistedStore } from './createPersistedStore';
 import { zStoredList } from './storedList';
 
@@ -13,7 +14,7 @@ export const useReceivedPushStore = createPersistedStore({
     schema: z.object({
         receivedPushes: zStoredList(z.object({ alert: zAlert, receivedAt: z.number() })),
     }),
-    createActions: set => ({
+    createActions: (set, get) => ({
         addReceivedPush: alert =>
             set(state => ({
                 receivedPushes: [{ alert, receivedAt: Date.now() }, ...state.receivedPushes].slice(
@@ -21,5 +22,14 @@ export const useReceivedPushStore = createPersistedStore({
                     MAX_RECEIVED_PUSH_COUNT,
                 ),
             })),
+        removeSupersededPushes(listFetchedAt) {
+            const { receivedPushes } = get();
+            const currentPushes = receivedPushes.filter(
+                push => !isPushSuperseded(push, listFetchedAt),
+            );
+            if (currentPushes.length < receivedPushes.length) {
+                set({ receivedPushes: currentPushes });
+            }
+        },
     }),
 });

@@ -80,3 +80,20 @@ test('an emergency that arrives on another screen opens from a toast', async () 
 
     expect(await screen.findByText(buildAlert().body)).toBeOnTheScreen();
 });
+
+test('a pushed emergency that the server has since ended does not return without the cache', async () => {
+    const receivedPushes = [{ alert: buildAlert(), receivedAt: Date.now() - 3_600_000 }];
+    stubApi('GET /alerts', [buildAdvisory()]);
+    const { services, unmount } = await renderApp({
+        stores: { receivedPushes: { receivedPushes } },
+    });
+    await screen.findByText(buildAdvisory().title);
+    await act(async () => {});
+    unmount();
+    services.storage.items.delete('query:["alerts","list"]');
+    stubApiOffline('GET /alerts');
+
+    await renderApp({ services });
+
+    expect(screen.queryByTestId('alert-banner')).toBeNull();
+});
