@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 
 import { SheetFrame } from './SheetFrame';
@@ -6,8 +5,7 @@ import { useAndroidBack } from './useAndroidBack';
 
 /** A persistent sheet over a map. With `onClose`, dragging down or Android's back closes it. */
 export function MapSheet({ onClose, 'aria-label': ariaLabel, ...sheetProps }) {
-    const isFocused = useIsFocused();
-    useAndroidBack(isFocused ? onClose : undefined);
+    useAndroidBack(onClose);
 
     return (
         <SheetFrame

@@ -3,6 +3,8 @@ import { createContext, useContext, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
+
 const SetModalCountContext = createContext(null);
 
 /** Renders every ModalPortal above `children`, which screen readers skip while one is open. */
@@ -30,15 +32,20 @@ ModalHost.propTypes = {
     children: PropTypes.node.isRequired,
 };
 
+/** Hidden while another screen is on top, so that it never covers an alert that a tap opens. */
 export function ModalPortal({ children }) {
     const setModalCount = useContext(SetModalCountContext);
+    const isScreenFocused = useIsScreenFocused();
 
     useEffect(() => {
+        if (!isScreenFocused) {
+            return undefined;
+        }
         setModalCount(count => count + 1);
         return () => setModalCount(count => count - 1);
-    }, [setModalCount]);
+    }, [isScreenFocused, setModalCount]);
 
-    return <Portal>{children}</Portal>;
+    return isScreenFocused ? <Portal>{children}</Portal> : null;
 }
 
 ModalPortal.propTypes = {

@@ -1,10 +1,17 @@
 import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Calls `onBack` in place of the default action of Android's back button, unless it is undefined. */
+import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
+
+/**
+ * Calls `onBack` in place of the default action of Android's back button, while `onBack` is
+ * defined and the screen is focused.
+ */
 export function useAndroidBack(onBack) {
+    const isScreenFocused = useIsScreenFocused();
+
     useEffect(() => {
-        if (!onBack || Platform.OS !== 'android') {
+        if (!onBack || !isScreenFocused || Platform.OS !== 'android') {
             return undefined;
         }
         const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -12,5 +19,5 @@ export function useAndroidBack(onBack) {
             return true;
         });
         return () => subscription.remove();
-    }, [onBack]);
+    }, [onBack, isScreenFocused]);
 }

@@ -39,3 +39,26 @@ test('ModalSheet hides the screen behind it from screen readers', async () => {
         isHiddenFromAccessibility(screen.getByText('Timetable', { includeHiddenElements: true })),
     ).toBe(true);
 });
+
+test('ModalSheet does not cover a screen that opens above its own', async () => {
+    const { navigation } = await renderScreen(
+        <ModalSheet isVisible title="Terms" onClose={jest.fn()} />,
+    );
+
+    act(() => navigation.navigate('Alert', { alertId: 'gas-leak' }));
+
+    expect(screen.queryByText('Terms')).toBeNull();
+});
+
+test("ModalSheet leaves Android's back button to a screen that opens above its own", async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const remove = jest.fn();
+    jest.spyOn(BackHandler, 'addEventListener').mockReturnValueOnce({ remove });
+    const { navigation } = await renderScreen(
+        <ModalSheet isVisible title="Terms" onClose={jest.fn()} />,
+    );
+
+    act(() => navigation.navigate('Alert', { alertId: 'gas-leak' }));
+
+    expect(remove).toHaveBeenCalledTimes(1);
+});

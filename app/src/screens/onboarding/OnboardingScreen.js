@@ -8,7 +8,6 @@ import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { useAndroidBack } from '../../components/useAndroidBack';
 import { Wordmark } from '../../components/Wordmark';
-import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import { useSettings } from '../../hooks/useSettings';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import { EnableAlertsStep } from '../alerts/EnableAlertsStep';
@@ -17,10 +16,9 @@ import { ChooseCampusStep } from './ChooseCampusStep';
 export function OnboardingScreen() {
     const navigation = useNavigation();
     const { updateSettings } = useSettings();
-    const isFocused = useIsScreenFocused();
     const [step, setStep] = useState('campus');
     const showCampusStep = () => setStep('campus');
-    useAndroidBack(isFocused && step === 'alerts' ? showCampusStep : undefined);
+    useAndroidBack(step === 'alerts' ? showCampusStep : undefined);
 
     function confirmCampus(campusId) {
         updateSettings({ campusId });
