@@ -1,3 +1,5 @@
+import { buildAuthSession } from './authSession';
+
 export function buildPerson(overrides) {
     return {
         id: 'staff-1',
@@ -37,6 +39,7 @@ export function buildSavedContact({ person = buildPerson(), ...overrides } = {})
         addedAt: '2027-01-11T15:00:00Z',
         person,
         isUnavailable: false,
+        ownerId: person.type === 'student' ? buildAuthSession().userId : null,
         ...overrides,
     };
 }

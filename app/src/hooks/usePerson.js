@@ -2,7 +2,7 @@ import { useQueries, useQueryClient } from '@tanstack/react-query';
 
 import { buildPersonQuery, findSearchedPerson } from '../api/directoryQueries';
 import { HOUR_MS } from '../lib/dateTime';
-import { isPersonTypeVisible } from '../lib/people';
+import { isSavedContactVisible } from '../lib/people';
 import { joinQueries } from '../lib/queryState';
 import { useSavedContactStore } from '../stores/savedContactStore';
 import { useApiClient } from './useApiClient';
@@ -15,14 +15,15 @@ import { useViewerId } from './useViewerId';
 function buildSyncedPersonQuery(apiClient, viewerId, personId) {
     function syncSavedContact(person) {
         const { savedContacts, updateSavedContact } = useSavedContactStore.getState();
-        const contact = savedContacts.find(candidate => candidate.personId === personId);
-        if (!contact) {
-            return;
-        }
-        if (person) {
-            updateSavedContact(personId, { person, isUnavailable: false });
-        } else if (isPersonTypeVisible(contact.person.type, viewerId)) {
-            updateSavedContact(personId, { isUnavailable: true });
+        const contact = savedContacts.find(
+            candidate =>
+                candidate.personId === personId && isSavedContactVisible(candidate, viewerId),
+        );
+        if (contact) {
+            updateSavedContact(
+                contact,
+                person ? { person, isUnavailable: false } : { isUnavailable: true },
+            );
         }
     }
 

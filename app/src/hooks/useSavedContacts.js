@@ -1,22 +1,25 @@
 import { useToast } from '../components/ToastProvider';
-import { isPersonTypeVisible } from '../lib/people';
+import { isSavedContactVisible } from '../lib/people';
 import { useSavedContactStore } from '../stores/savedContactStore';
 import { useServices } from './useServices';
 import { useViewerId } from './useViewerId';
 
-/** Returns the saved contacts that the viewer may see, by name, and the number of the others. */
+/** Returns the contacts that the viewer may see, by name, and how many a sign-in may reveal. */
 export function useSavedContacts() {
     const viewerId = useViewerId();
     const allContacts = useSavedContactStore(state => state.savedContacts);
     const savedContacts = allContacts
-        .filter(({ person }) => isPersonTypeVisible(person.type, viewerId))
+        .filter(contact => isSavedContactVisible(contact, viewerId))
         .sort((a, b) => a.person.name.localeCompare(b.person.name));
 
-    return { savedContacts, hiddenContactCount: allContacts.length - savedContacts.length };
+    const hiddenContactCount = viewerId === null ? allContacts.length - savedContacts.length : 0;
+
+    return { savedContacts, hiddenContactCount };
 }
 
 export function useSavedContactActions() {
     const { contacts, haptics } = useServices();
+    const viewerId = useViewerId();
     const showToast = useToast();
     const { addSavedContact, removeSavedContact, updateSavedContact } = useSavedContactStore();
 
@@ -29,14 +32,20 @@ export function useSavedContactActions() {
     }
 
     function saveContact(person, note) {
-        const addedAt = new Date().toISOString();
-        addSavedContact({ personId: person.id, note, addedAt, person, isUnavailable: false });
+        addSavedContact({
+            personId: person.id,
+            note,
+            addedAt: new Date().toISOString(),
+            person,
+            isUnavailable: false,
+            ownerId: person.type === 'student' ? viewerId : null,
+        });
         haptics.notifySuccess();
         addToDeviceContacts(person);
     }
 
     function removeContact(contact) {
-        removeSavedContact(contact.personId);
+        removeSavedContact(contact);
         haptics.notifySelection();
         showToast(`Removed ${contact.person.name}`, {
             actionLabel: 'Undo',
@@ -44,8 +53,8 @@ export function useSavedContactActions() {
         });
     }
 
-    function updateNote(personId, note) {
-        updateSavedContact(personId, { note });
+    function updateNote(contact, note) {
+        updateSavedContact(contact, { note });
         haptics.notifySuccess();
     }
 

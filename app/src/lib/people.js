@@ -23,6 +23,11 @@ export function isPersonTypeVisible(personType, viewerId) {
     return personType !== 'student' || viewerId !== null;
 }
 
+/** On a shared phone, a saved student and its note are shown only to the user who saved them. */
+export function isSavedContactVisible({ person, ownerId }, viewerId) {
+    return isPersonTypeVisible(person.type, viewerId) && (ownerId === null || ownerId === viewerId);
+}
+
 export function formatPosition({ type, title, department }) {
     return joinDetails([title || PERSON_TYPE_LABELS[type], department]);
 }

@@ -24,23 +24,29 @@ const zSavedContact = z.object({
     addedAt: z.string(),
     person: zPersonSnapshot,
     isUnavailable: z.boolean(),
+    // The user who saved a student. It is null for faculty and staff, whom everyone can see.
+    ownerId: z.string().nullable().catch(null),
 });
+
+function isSameContact(first, second) {
+    return first.personId === second.personId && first.ownerId === second.ownerId;
+}
 
 export const useSavedContactStore = createPersistedStore({
     name: 'savedContacts',
     version: 1,
     schema: z.object({ savedContacts: zStoredList(zSavedContact) }),
     createActions: (set, get) => {
-        const listOtherContacts = personId =>
-            get().savedContacts.filter(contact => contact.personId !== personId);
+        const listOtherContacts = contact =>
+            get().savedContacts.filter(other => !isSameContact(other, contact));
         return {
             addSavedContact: contact =>
-                set({ savedContacts: [...listOtherContacts(contact.personId), contact] }),
-            removeSavedContact: personId => set({ savedContacts: listOtherContacts(personId) }),
-            updateSavedContact: (personId, changes) =>
+                set({ savedContacts: [...listOtherContacts(contact), contact] }),
+            removeSavedContact: contact => set({ savedContacts: listOtherContacts(contact) }),
+            updateSavedContact: (contact, changes) =>
                 set({
-                    savedContacts: get().savedContacts.map(contact =>
-                        contact.personId === personId ? { ...contact, ...changes } : contact,
+                    savedContacts: get().savedContacts.map(other =>
+                        isSameContact(other, contact) ? { ...other, ...changes } : other,
                     ),
                 }),
         };

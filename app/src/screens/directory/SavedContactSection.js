@@ -8,7 +8,7 @@ import { NoteDialog } from './NoteDialog';
 import { savedContactPropType } from './propTypes';
 
 export function SavedContactSection({ savedContact }) {
-    const { personId, person, note } = savedContact;
+    const { person, note } = savedContact;
     const { updateNote, addToDeviceContacts } = useSavedContactActions();
     const [isDialogVisible, setIsDialogVisible] = useState(false);
 
@@ -32,7 +32,7 @@ export function SavedContactSection({ savedContact }) {
                 <NoteDialog
                     title="Your note"
                     initialNote={note}
-                    onSave={nextNote => updateNote(personId, nextNote)}
+                    onSave={nextNote => updateNote(savedContact, nextNote)}
                     onClose={() => setIsDialogVisible(false)}
                 />
             )}

@@ -135,3 +135,29 @@ test('a signed-out 404 does not mark a saved student unavailable', async () => {
 
     expect(screen.getByText(/First-year student.*Lab partner/s)).toBeVisible();
 });
+
+describe('a saved student, when another user is signed in,', () => {
+    const options = { stores, params, authSession: buildAuthSession({ userId: 'student-3' }) };
+
+    test('is hidden in Favourites', async () => {
+        await renderScreen(SavedContactList, options);
+
+        expect(screen.getByText('No saved contacts yet')).toBeVisible();
+    });
+
+    test("keeps the owner's note when that user saves the same student", async () => {
+        stubApi('GET /people/:id', student);
+        const { services } = await renderScreen(PersonScreen, options);
+
+        fireEvent.press(await screen.findByRole('button', { name: 'Save contact' }));
+        fireEvent.press(await screen.findByRole('button', { name: 'Save' }));
+
+        const { savedContacts } = JSON.parse(
+            services.storage.items.get('store:savedContacts'),
+        ).state;
+        expect(savedContacts).toMatchObject([
+            { ownerId: authSession.userId, note: 'Lab partner' },
+            { ownerId: 'student-3', note: '' },
+        ]);
+    });
+});
