@@ -2,13 +2,16 @@ import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs
 import { BlurView } from 'expo-blur';
 import PropTypes from 'prop-types';
 import { useContext, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { fontFamilies, radii, spacing, TAB_BAR_HEIGHT } from '../theme/tokens';
 import { useAppTheme } from '../theme/useAppTheme';
+
+// The inset of iOS's home indicator has spare room. Android's navigation buttons fill theirs.
+const INSET_OVERLAP = Platform.OS === 'ios' ? spacing.sm : 0;
 
 const TABS = {
     Home: { label: 'Home', icon: 'home' },
@@ -58,7 +61,7 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }) {
     const reportHeight = useContext(BottomTabBarHeightCallbackContext);
     const focusedRoute = state.routes[state.index];
     const isHidden = descriptors[focusedRoute.key].options.tabBarStyle?.display === 'none';
-    const bottom = Math.max(insets.bottom - spacing.sm, spacing.md);
+    const bottom = Math.max(insets.bottom - INSET_OVERLAP, spacing.md);
     const coveredHeight = isHidden ? insets.bottom : bottom + TAB_BAR_HEIGHT;
 
     useEffect(() => {
