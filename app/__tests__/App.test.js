@@ -52,3 +52,29 @@ test('a failed save shows a toast and keeps the change in memory', async () => {
     expect(await screen.findByText(/Couldn't save your changes/)).toBeOnTheScreen();
     expect(useSettingsStore.getState().units).toBe('C');
 });
+
+test('a launch that cannot open the storage overwrites none of the stored records', async () => {
+    const services = createFakeServices();
+    services.storage.getItemsByPrefix = () => Promise.reject(new Error('Database Error'));
+    await renderApp({ services, settings: { campusId: 'harbor' } });
+    const storedSettings = services.storage.items.get('store:settings');
+
+    await act(() => useSettingsStore.getState().updateSettings({ units: 'C' }));
+
+    expect(await screen.findByText(/Couldn't save your changes/)).toBeOnTheScreen();
+    expect(services.storage.items.get('store:settings')).toBe(storedSettings);
+});
+
+test('Emergency opens when a cached value breaks the app-wide hooks', async () => {
+    const services = createFakeServices();
+    const queryKey = ['alertCategories'];
+    const entry = { version: 1, queryKey, data: 'not a list', dataUpdatedAt: Date.now() };
+    services.storage.items.set(`query:${JSON.stringify(queryKey)}`, JSON.stringify(entry));
+    // React logs each error that a boundary catches.
+    jest.mocked(console.error).mockImplementation(() => {});
+
+    await renderApp({ services, url: 'campusguide://emergency' });
+
+    expect(console.error).toHaveBeenCalled();
+    expect(await screen.findByRole('button', { name: /Call 911/ })).toBeOnTheScreen();
+});

@@ -47,7 +47,8 @@ export async function startStoragePersister(queryClient, storage) {
         }
     }
 
-    for (const [key, text] of await storage.getItemsByPrefix(KEY_PREFIX)) {
+    const storedItems = await storage.getItemsByPrefix(KEY_PREFIX).catch(ignoreCacheFailure);
+    for (const [key, text] of storedItems ?? []) {
         restoreEntry(key, text);
     }
 

@@ -10,9 +10,10 @@ import { useSignInRedirect } from '../hooks/useSignInRedirect';
 import { useWriteFailureToast } from '../hooks/useWriteFailureToast';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { useAppTheme } from '../theme/useAppTheme';
+import { ErrorBoundary } from './ErrorBoundary';
 import { linking } from './linking';
 import { stackRoutes } from './routes';
-import { renderScreenLayout } from './ScreenErrorBoundary';
+import { renderScreenLayout } from './screenLayout';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -56,7 +57,11 @@ export function RootNavigator({ onReady }) {
                     />
                 ))}
             </Stack.Navigator>
-            {isReady && <AppLifecycle />}
+            {isReady && (
+                <ErrorBoundary>
+                    <AppLifecycle />
+                </ErrorBoundary>
+            )}
         </NavigationContainer>
     );
 }

@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { FloatingTabBar } from './FloatingTabBar';
 import { tabRoutes } from './routes';
-import { renderScreenLayout } from './ScreenErrorBoundary';
+import { renderScreenLayout } from './screenLayout';
 
 const Tab = createBottomTabNavigator();
 

@@ -19,8 +19,14 @@ export const storeStorage = {
 };
 
 export async function connectStoreStorage(storage) {
-    textsByKey = new Map(await storage.getItemsByPrefix(STORE_KEY_PREFIX));
-    storageService = storage;
+    try {
+        textsByKey = new Map(await storage.getItemsByPrefix(STORE_KEY_PREFIX));
+        storageService = storage;
+    } catch (error) {
+        // The stores start empty, so any write would replace records that the next launch can read.
+        textsByKey = new Map();
+        storageService = { setItem: () => Promise.reject(error) };
+    }
 }
 
 export function subscribeToWriteFailures(listener) {

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { renderScreen } from '../../../../dev/testing/renderScreen';
-import { renderScreenLayout } from '../ScreenErrorBoundary';
+import { renderScreenLayout } from '../screenLayout';
 
 let shouldThrow;
 
