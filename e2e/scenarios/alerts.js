@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { buildAdvisory, buildAlert, buildTimestamp } from '../../dev/testing/alertBuilders';
 import { buildQueryStateScenarios } from '../support/scenarios';
 
@@ -36,6 +38,10 @@ export const scenarios = [
         name: 'settings-unsent',
         path: '/settings/alerts',
         async interact({ app, page }) {
+            const readRegistration = ({ storage }) => storage.getItem('store:deviceRegistration');
+            await expect
+                .poll(() => app.evaluateServices(readRegistration))
+                .toEqual(expect.stringContaining('transit'));
             await app.setOnline(false);
             await page.getByRole('switch', { name: 'Transit' }).click();
         },

@@ -8,7 +8,6 @@ from sqlalchemy import text
 from werkzeug import Response
 
 from campus_guide.database import db
-from campus_guide.integrations.push_gateway import BATCH_SIZE_BY_PLATFORM
 from campus_guide.job_queue import THREAD_COUNT_BY_QUEUE
 from tests.support.alert_records import build_advisory, build_emergency, generate_devices
 from tests.support.processes import start_worker, wait_until
@@ -134,7 +133,9 @@ def test_hanging_request_stops_no_other_batch_and_is_retried(
     back_office.publish_alert(build_emergency())
 
     with run_worker():
-        wait_until(lambda: back_office.get_counts()["pending"] in BATCH_SIZE_BY_PLATFORM.values())
+        wait_until(lambda: len(loopback_gateway.batches) >= BATCH_COUNT - 1)
+        # No error yet means that the other batches left before the hanging one timed out.
+        assert back_office.get_report()["lastError"] is None
         wait_for_delivery(back_office)
 
     assert len(loopback_gateway.count_messages_by_token("a1")) == DEVICE_COUNT

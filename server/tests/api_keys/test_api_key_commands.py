@@ -43,6 +43,18 @@ def test_list_shows_scopes_and_status(run_command, key):
     assert (name, scopes, status) == ("safety", "alerts,content", "active")
 
 
+@pytest.mark.parametrize("scopes", [["alerts", "content"], ["alerts,content"], ["content alerts"]])
+def test_create_reads_several_scopes_after_one_option(run_command, scopes):
+    run_command("api-key", "create", "office", "--scope", *scopes)
+
+    assert "\talerts,content\t" in run_command("api-key", "list").output
+
+
+@pytest.mark.parametrize("scopes", [["alerts", "everything"], [""]])
+def test_create_refuses_unknown_scope(run_command, scopes):
+    assert run_command("api-key", "create", "office", "--scope", *scopes).exit_code == 2
+
+
 def test_revoked_key_is_refused(client, run_command, key):
     run_command("api-key", "revoke", "safety")
 

@@ -2,6 +2,7 @@
 
 from datetime import UTC, datetime
 
+from procrastinate.types import JSONDict
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
@@ -31,9 +32,12 @@ def _start_delivery(alert: Alert, kind: DeliveryKind) -> None:
     )
     db.session.add(delivery)
     db.session.flush()
-    if batch_ids := create_batches(delivery):
+    job_arguments: list[JSONDict] = [
+        {"batch_id": batch_id} for batch_id in create_batches(delivery)
+    ]
+    if job_arguments:
         deferrer = configure_in_transaction(send_delivery_batch, **JOB_OPTIONS_BY_KIND[kind])
-        deferrer.batch_defer(*({"batch_id": batch_id} for batch_id in batch_ids))
+        deferrer.batch_defer(*job_arguments)
 
 
 def _insert_alert(alert_id: str, alert_input: AlertInput) -> Alert | None:

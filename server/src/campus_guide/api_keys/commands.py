@@ -15,20 +15,23 @@ api_key_group = AppGroup("api-key", help="Manage the keys of the publishing API.
 cli.add_command(api_key_group)
 
 
+def _parse_scopes(arguments: tuple[str, ...]) -> list[Scope]:
+    scope_type = click.Choice(get_args(Scope))
+    names = " ".join(arguments).replace(",", " ").split()
+    if not names:
+        raise click.UsageError("--scope must name alerts, content or both")
+    return [scope_type(name) for name in names]
+
+
 @api_key_group.command("create")
 @click.argument("name")
-@click.option(
-    "--scope",
-    "scopes",
-    type=click.Choice(get_args(Scope)),
-    multiple=True,
-    required=True,
-    help="Repeat the option to grant both scopes.",
-)
-def create_key_command(name: str, scopes: tuple[Scope, ...]) -> None:
+@click.option("--scope", "scopes", multiple=True, required=True, help="alerts, content or both.")
+# A click option takes one value, so the rest of `--scope alerts content` arrives as arguments.
+@click.argument("extra_scopes", nargs=-1, metavar="")
+def create_key_command(name: str, scopes: tuple[str, ...], extra_scopes: tuple[str, ...]) -> None:
     """Create a key and print it, once, as the last line."""
     try:
-        key = create_api_key(name, scopes)
+        key = create_api_key(name, _parse_scopes(scopes + extra_scopes))
     except ApiKeyNameError as error:
         raise click.ClickException(str(error)) from None
     db.session.commit()

@@ -1,7 +1,5 @@
 """Creates, finds and revokes API keys. Only a key's SHA-256 hash is stored."""
 
-import hashlib
-import secrets
 from collections.abc import Iterable
 from datetime import UTC, datetime
 from typing import Literal
@@ -9,6 +7,7 @@ from typing import Literal
 from sqlalchemy import select
 
 from campus_guide.api_keys.models import ApiKey
+from campus_guide.credentials import generate_token, hash_token
 from campus_guide.database import db
 
 Scope = Literal["alerts", "content"]
@@ -22,7 +21,7 @@ class ApiKeyNameError(Exception):
 
 
 def hash_api_key(key: str) -> str:
-    return hashlib.sha256(key.encode()).hexdigest()
+    return hash_token(key).hex()
 
 
 def _find_active_key(**columns: str) -> ApiKey | None:
@@ -38,7 +37,7 @@ def create_api_key(name: str, scopes: Iterable[Scope]) -> str:
     """Add a key in the caller's transaction and return it. It cannot be read again."""
     if _find_active_key(name=name):
         raise ApiKeyNameError(f"an active API key is already named {name!r}")
-    key = KEY_PREFIX + secrets.token_urlsafe(32)
+    key = KEY_PREFIX + generate_token()
     db.session.add(ApiKey(name=name, key_hash=hash_api_key(key), scopes=sorted(set(scopes))))
     return key
 

@@ -1,9 +1,8 @@
-from collections import Counter
-from typing import Annotated, TypeVar
+from typing import Annotated
 
 from pydantic import AfterValidator, Field, RootModel
 
-from campus_guide.api_model import ApiModel, EntityId, RequestModel
+from campus_guide.api_model import ApiModel, EntityId, RequestModel, check_unique_ids
 
 Order = Annotated[int, Field(ge=0, le=1_000_000)]
 
@@ -50,22 +49,12 @@ class EmergencyContactInput(RequestModel):
     order: Order
 
 
-Record = TypeVar("Record", ChecklistItemInput, EmergencyContactInput)
-
-
-def _check_unique_ids(records: list[Record]) -> list[Record]:
-    [(record_id, count)] = Counter(record.id for record in records).most_common(1)
-    if count > 1:
-        raise ValueError(f"the id {record_id!r} appears {count} times")
-    return records
-
-
 # An empty list is refused because it would not replace the content on any phone.
 class ChecklistItemListInput(RootModel[list[ChecklistItemInput]]):
     root: Annotated[
         list[ChecklistItemInput],
         Field(min_length=1, max_length=500),
-        AfterValidator(_check_unique_ids),
+        AfterValidator(check_unique_ids),
     ]
 
 
@@ -73,5 +62,5 @@ class EmergencyContactListInput(RootModel[list[EmergencyContactInput]]):
     root: Annotated[
         list[EmergencyContactInput],
         Field(min_length=1, max_length=200),
-        AfterValidator(_check_unique_ids),
+        AfterValidator(check_unique_ids),
     ]
