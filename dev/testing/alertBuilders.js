@@ -1,18 +1,10 @@
-export const ALERT_CAMPUSES = [
-    { id: 'north', name: 'North Campus', lat: 42, lng: -88, timezone: 'America/Chicago' },
-    { id: 'harbor', name: 'Harbor Campus', lat: 39, lng: -76, timezone: 'America/New_York' },
-];
+import { buildTimestamp } from './timestamps';
 
 export const ALERT_CATEGORIES = [
     { id: 'safety', label: 'Safety', severity: 'advisory' },
     { id: 'weather', label: 'Weather', severity: 'advisory' },
     { id: 'it-services', label: 'IT services', severity: 'info' },
 ];
-
-/** Returns the ISO timestamp that is offsetMs from now. */
-export function buildTimestamp(offsetMs) {
-    return new Date(Date.now() + offsetMs).toISOString();
-}
 
 /** Builds an active emergency for North Campus that was issued two minutes ago. */
 export function buildAlert(overrides = {}) {

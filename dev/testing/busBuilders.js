@@ -1,7 +1,7 @@
 import { stubApi } from './api';
+import { buildTimestamp } from './timestamps';
 
 /** Returns the ISO timestamp `offsetS` seconds from now. */
-export const buildTimestamp = offsetS => new Date(Date.now() + offsetS * 1000).toISOString();
 
 export function buildBusRoute(overrides) {
     return {
@@ -42,7 +42,7 @@ export function buildVehicle({ ageS = 0, ...overrides } = {}) {
         lat: 38.215,
         lng: -96.453,
         heading: 90,
-        updatedAt: buildTimestamp(-ageS),
+        updatedAt: buildTimestamp(-ageS * 1000),
         isFeedDelayed: false,
         ...overrides,
     };
@@ -54,9 +54,9 @@ export function buildArrival({ etaMinutes = 5, ageS = 0, ...overrides } = {}) {
         routeId: 'north:blue',
         vehicleId: 'north:bus-1',
         etaMinutes,
-        arrivesAt: buildTimestamp(etaMinutes * 60),
-        departsAt: buildTimestamp(etaMinutes * 60 + 25),
-        predictedAt: buildTimestamp(-ageS),
+        arrivesAt: buildTimestamp(etaMinutes * 60_000),
+        departsAt: buildTimestamp((etaMinutes * 60 + 25) * 1000),
+        predictedAt: buildTimestamp(-ageS * 1000),
         isFeedDelayed: false,
         ...overrides,
     };

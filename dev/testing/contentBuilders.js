@@ -1,16 +1,13 @@
 import { stubApi } from './api';
+import { buildTimestamp } from './timestamps';
+import { CAMPUSES } from './campuses';
 
 /** Monday 11 January 2027, 9:40 AM on North Campus. */
 export const CONTENT_TEST_TIME = Date.parse('2027-01-11T15:40:00Z');
 
-export const CAMPUSES = [
-    { id: 'north', name: 'North Campus', lat: 41, lng: -89, timezone: 'America/Chicago' },
-    { id: 'harbor', name: 'Harbor Campus', lat: 42, lng: -74, timezone: 'America/New_York' },
-];
-
 /** Returns the ISO timestamp that is `minuteCount` minutes after CONTENT_TEST_TIME. */
-export function buildTimestamp(minuteCount) {
-    return new Date(CONTENT_TEST_TIME + minuteCount * 60_000).toISOString();
+export function buildContentTimestamp(minuteCount) {
+    return buildTimestamp(minuteCount * 60_000, CONTENT_TEST_TIME);
 }
 
 export function buildWeather(overrides) {
@@ -23,7 +20,7 @@ export function buildWeather(overrides) {
         highC: 23,
         lowC: 14,
         hourlyForecast: [],
-        fetchedAt: buildTimestamp(-5),
+        fetchedAt: buildContentTimestamp(-5),
         attribution: { text: 'Weather data by Example', url: 'https://weather.example/' },
         ...overrides,
     };
@@ -37,7 +34,7 @@ export function buildArticle(overrides) {
         summary: 'The bells are back.',
         body: 'The scaffolding is gone.\n\nTours start on Monday.',
         imageUrl: 'https://images.example/tower.jpg',
-        publishedAt: buildTimestamp(-120),
+        publishedAt: buildContentTimestamp(-120),
         url: 'https://news.example/clock-tower',
         ...overrides,
     };

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../fakes/createFakeServices';
 import { offsetCoordinates } from './mapBuilders';
+import { advanceTime } from './interactions';
 
 /** Returns fake services with a metric region and the given location permission. */
 export function createMapServices(permissionStatus = 'granted') {
@@ -9,10 +10,6 @@ export function createMapServices(permissionStatus = 'granted') {
     services.locale.setRegionCode('DE');
     services.location.setPermissionStatus(permissionStatus);
     return services;
-}
-
-export async function pressControl(name, role = 'button') {
-    fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 export const getMap = () => screen.getByTestId('campus-map', { includeHiddenElements: true });
@@ -34,6 +31,6 @@ export function moveUser({ location }, offsetM, accuracyM) {
 /** Advances fake timers a second at a time, so that effects run between location fixes. */
 export async function advanceSeconds(seconds) {
     for (let index = 0; index < seconds; index++) {
-        await act(() => jest.advanceTimersByTimeAsync(1000));
+        await advanceTime(1000);
     }
 }

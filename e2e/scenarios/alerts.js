@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 
-import { buildAdvisory, buildAlert, buildTimestamp } from '../../dev/testing/alertBuilders';
+import { buildAdvisory, buildAlert } from '../../dev/testing/alertBuilders';
 import { buildQueryStateScenarios } from '../support/scenarios';
+import { buildTimestamp } from '../../dev/testing/timestamps';
 
 const EMERGENCY = buildAlert({ expiresAt: buildTimestamp(7_200_000) });
 

@@ -40,7 +40,7 @@ export function buildVehiclesQuery(apiClient, { campusId, busRouteId }) {
         : buildLiveQuery(apiClient, '/vehicles', zVehicleList, { campusId });
 }
 
-export function buildRouteArrivalsQuery(apiClient, busRouteId) {
+export function buildBusRouteArrivalsQuery(apiClient, busRouteId) {
     return buildLiveQuery(apiClient, apiPath`/routes/${busRouteId}/arrivals`, zArrivalList);
 }
 

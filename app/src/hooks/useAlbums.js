@@ -1,6 +1,7 @@
 import { buildAlbumListQuery } from '../api/albumQueries';
 import { useApiClient } from './useApiClient';
 import { useScreenQuery } from './useScreenQuery';
+import { findById } from '../lib/findById';
 
 export function useAlbums() {
     return useScreenQuery(buildAlbumListQuery(useApiClient()));
@@ -10,6 +11,6 @@ export function useAlbums() {
 export function useAlbum(albumId) {
     return useScreenQuery({
         ...buildAlbumListQuery(useApiClient()),
-        select: albums => albums.find(album => album.id === albumId) ?? null,
+        select: albums => findById(albums, albumId) ?? null,
     });
 }

@@ -1,10 +1,9 @@
 import { useCampuses } from './useCampuses';
+import { findById } from '../lib/findById';
 
 /** Returns a function that names the campus of an alert or contact, where null means all. */
 export function useCampusLabel() {
-    const { data: campuses = [] } = useCampuses();
+    const { data: campuses } = useCampuses();
     return campusId =>
-        campusId === null
-            ? 'All campuses'
-            : (campuses.find(campus => campus.id === campusId)?.name ?? campusId);
+        campusId === null ? 'All campuses' : (findById(campuses, campusId)?.name ?? campusId);
 }

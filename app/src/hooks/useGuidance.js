@@ -9,7 +9,7 @@ export function useGuidance(isStepFree) {
     const [guidance, setGuidance] = useState(null);
     const [trip, setTrip] = useState(null);
     const [timedOutGuidance, setTimedOutGuidance] = useState(null);
-    const isUnderway = guidance !== null && !guidance.hasArrived;
+    const isActive = guidance !== null && !guidance.hasArrived;
 
     function start(walkingRoute, destination) {
         setTrip({ destination, isStepFree });
@@ -17,7 +17,7 @@ export function useGuidance(isStepFree) {
     }
 
     const recalculationStatus = useRecalculation({
-        guidance: isUnderway ? guidance : null,
+        guidance: isActive ? guidance : null,
         trip,
         isStepFree,
         onRoute: walkingRoute => start(walkingRoute, trip.destination),
@@ -25,18 +25,18 @@ export function useGuidance(isStepFree) {
 
     // Only an accurate fix changes `guidance`, so this times the gap since the last one.
     useEffect(() => {
-        if (!isUnderway) {
+        if (!isActive) {
             return undefined;
         }
         const timeoutId = setTimeout(() => setTimedOutGuidance(guidance), SIGNAL_TIMEOUT_MS);
         return () => clearTimeout(timeoutId);
-    }, [guidance, isUnderway]);
+    }, [guidance, isActive]);
 
     return {
         guidance,
-        isUnderway,
+        isActive,
         recalculationStatus,
-        isSignalLost: isUnderway && timedOutGuidance === guidance,
+        isSignalLost: isActive && timedOutGuidance === guidance,
         start,
         end: () => setGuidance(null),
         handleFix: fix => setGuidance(current => current && advanceGuidance(current, fix)),

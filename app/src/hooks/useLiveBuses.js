@@ -1,32 +1,29 @@
 // Each hook here renders its component on every poll, so call it from the smallest component that
 // shows its data.
 import {
-    buildRouteArrivalsQuery,
+    buildBusRouteArrivalsQuery,
     buildStopArrivalsQuery,
     buildVehiclesQuery,
 } from '../api/busQueries';
 import { listUpcomingArrivals } from '../lib/busArrivals';
-import { findById } from '../lib/busNetwork';
 import { getLiveStatus } from '../lib/busStatus';
 import { useApiClient } from './useApiClient';
 import { useCurrentTime } from './useCurrentTime';
 import { useIsOnline } from './useIsOnline';
 import { useScreenQuery } from './useScreenQuery';
+import { findById } from '../lib/findById';
+import { hasLastFetchFailed } from '../lib/queryState';
 
 const CLOCK_INTERVAL_MS = 5000;
 
 function useLiveQuery(options, busRoutes) {
     const isTracked = busRoutes.some(busRoute => busRoute.hasLiveTracking);
-    const { data, errorUpdatedAt, dataUpdatedAt } = useScreenQuery({
-        ...options,
-        enabled: isTracked,
-    });
+    const query = useScreenQuery({ ...options, enabled: isTracked });
     const isOnline = useIsOnline();
     return {
-        items: data?.filter(item => findById(busRoutes, item.routeId)),
+        items: query.data?.filter(item => findById(busRoutes, item.routeId)),
         isTracked,
-        // `error` is not used, because it is cleared while a query without data polls again.
-        hasPollFailed: !isOnline || errorUpdatedAt > dataUpdatedAt,
+        hasPollFailed: !isOnline || hasLastFetchFailed(query),
         currentTime: useCurrentTime(CLOCK_INTERVAL_MS),
     };
 }
@@ -42,8 +39,8 @@ export function useVehicles(busRoutes, busRouteId) {
 }
 
 /** Returns the next arrival at each stop of `busRoute`. */
-export function useRouteArrivals(busRoute) {
-    const options = buildRouteArrivalsQuery(useApiClient(), busRoute.id);
+export function useBusRouteArrivals(busRoute) {
+    const options = buildBusRouteArrivalsQuery(useApiClient(), busRoute.id);
     const { items = [], ...state } = useLiveQuery(options, [busRoute]);
     return listUpcomingArrivals(items, state);
 }

@@ -3,6 +3,7 @@ import { useBuilding } from './useBuilding';
 import { useMapPreferences } from './useMapPreferences';
 import { useParkingLots } from './useParkingLots';
 import { useSelectedCampusId } from './useSelectedCampusId';
+import { findById } from '../lib/findById';
 
 /** Resolves the selected building or parking lot. The map shows that item's campus, if any. */
 export function useMapSelection({ buildingId, parkingLotId }) {
@@ -11,7 +12,7 @@ export function useMapSelection({ buildingId, parkingLotId }) {
     const { data: building } = useBuilding(buildingId);
     const { data: parkingLots } = useParkingLots();
 
-    const selectedItem = building ?? parkingLots?.find(lot => lot.id === parkingLotId);
+    const selectedItem = building ?? findById(parkingLots, parkingLotId);
     const campusId = selectedItem?.campusId ?? selectedCampusId;
     const visibleParkingLots = useMemo(
         () =>

@@ -3,6 +3,7 @@ import { useDeviceRegistrationStore } from '../stores/deviceRegistrationStore';
 import { useSettingsStore } from '../stores/settingsStore';
 import { useDeviceRegistrationQuery } from './useDeviceRegistrationQuery';
 import { usePushPermission } from './usePushPermission';
+import { hasLastFetchFailed } from '../lib/queryState';
 
 /**
  * `problem` says why emergency notifications cannot arrive: "undetermined" or "denied" (the
@@ -14,8 +15,7 @@ export function usePushStatus() {
     const query = useDeviceRegistrationQuery({ enabled: false });
     const settings = useSettingsStore();
     const registration = useDeviceRegistrationStore(state => state.registration);
-    // Unlike isError, this stays true during a retry.
-    const hasFailed = query.errorUpdatedAt > query.dataUpdatedAt;
+    const hasFailed = hasLastFetchFailed(query);
 
     function findProblem() {
         if (permissionStatus !== 'granted') return permissionStatus ?? null;

@@ -9,7 +9,7 @@ import { buildReminder, buildUpdatedNotification, isReminderOutdated } from '../
 import { useReminderStore } from '../stores/reminderStore';
 import { getServerTime } from '../stores/serverClockStore';
 import { useApiClient } from './useApiClient';
-import { useScheduleNotification } from './useScheduleNotification';
+import { useReminderScheduler } from './useReminderScheduler';
 import { useServices } from './useServices';
 
 // An event that seems to have ended may have been postponed while the app was closed.
@@ -35,7 +35,7 @@ export function useReminderSync() {
     const apiClient = useApiClient();
     const { reminders: reminderService } = useServices();
     const { reminders, replaceReminder } = useReminderStore();
-    const scheduleNotification = useScheduleNotification();
+    const scheduleNotification = useReminderScheduler();
     const showToast = useToast();
     const syncedReminders = useMemo(() => selectSyncedReminders(reminders), [reminders]);
     const eventResults = useQueries({

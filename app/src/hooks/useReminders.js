@@ -1,7 +1,7 @@
 import { useToast } from '../components/ToastProvider';
 import { buildReminder, buildReminderNotification, formatLeadTime } from '../lib/reminders';
 import { useReminderStore } from '../stores/reminderStore';
-import { useScheduleNotification } from './useScheduleNotification';
+import { useReminderScheduler } from './useReminderScheduler';
 import { useServices } from './useServices';
 
 /** Returns every saved reminder, including those whose event was removed. */
@@ -18,7 +18,7 @@ export function useReminder(eventId) {
 export function useReminderActions() {
     const { reminders: reminderService, haptics, linking } = useServices();
     const { saveReminder, deleteReminder } = useReminderStore();
-    const scheduleNotification = useScheduleNotification();
+    const scheduleNotification = useReminderScheduler();
     const showToast = useToast();
 
     async function addReminder(event, minutesBefore) {

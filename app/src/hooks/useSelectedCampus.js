@@ -1,9 +1,9 @@
-import { findCampus } from '../lib/campuses';
 import { useCampuses } from './useCampuses';
 import { useSelectedCampusId } from './useSelectedCampusId';
+import { findById } from '../lib/findById';
 
 /** Returns the selected campus, or undefined until the campus list has loaded. */
 export function useSelectedCampus() {
     const campusId = useSelectedCampusId();
-    return findCampus(useCampuses().data, campusId);
+    return findById(useCampuses().data, campusId);
 }

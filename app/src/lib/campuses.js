@@ -1,12 +1,9 @@
-/** `campuses` is undefined until the campus list has loaded. */
-export function findCampus(campuses, campusId) {
-    return campuses?.find(campus => campus.id === campusId);
-}
+import { findById } from './findById';
 
 /** Returns the campus's time zone, or the device's when `campuses` lacks `campusId`. */
 export function getCampusTimeZone(campuses, campusId) {
     return (
-        findCampus(campuses, campusId)?.timezone ?? Intl.DateTimeFormat().resolvedOptions().timeZone
+        findById(campuses, campusId)?.timezone ?? Intl.DateTimeFormat().resolvedOptions().timeZone
     );
 }
 

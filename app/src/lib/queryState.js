@@ -8,6 +8,11 @@ export function getQueryFailure({ error }, isOnline) {
     return error ? 'error' : null;
 }
 
+/** Unlike `error`, this stays true while a query that has no data is requested again. */
+export function hasLastFetchFailed({ errorUpdatedAt, dataUpdatedAt }) {
+    return errorUpdatedAt > dataUpdatedAt;
+}
+
 export function hasQueryData(query) {
     return query.data !== undefined;
 }

@@ -1,7 +1,7 @@
 import { alertRoutes } from '../screens/alerts/routes';
 import { authRoutes } from '../screens/auth/routes';
 import { buildingRoutes } from '../screens/buildings/routes';
-import { busRoutes } from '../screens/buses/routes';
+import { transitRoutes } from '../screens/buses/routes';
 import { directionsRoutes } from '../screens/directions/routes';
 import { directoryRoutes } from '../screens/directory/routes';
 import { emergencyRoutes } from '../screens/emergency/routes';
@@ -46,7 +46,7 @@ export const stackRoutes = [
     ...alertRoutes,
     ...authRoutes,
     ...buildingRoutes,
-    ...busRoutes,
+    ...transitRoutes,
     ...directionsRoutes,
     ...directoryRoutes,
     ...emergencyRoutes,

@@ -5,7 +5,7 @@ import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import { darkTheme, lightTheme } from './themes';
-import { AppThemeContext } from './useAppTheme';
+import { AppearanceContext } from './useAppTheme';
 
 const PAPER_SETTINGS = {
     icon: ({ name, size, color }) => <Ionicons name={name} size={size} color={color} aria-hidden />,
@@ -17,12 +17,12 @@ export function ThemeProvider({ appearance = 'system', children }) {
     const theme = colorScheme === 'dark' ? darkTheme : lightTheme;
 
     return (
-        <AppThemeContext.Provider value={theme}>
+        <AppearanceContext.Provider value={theme}>
             <PaperProvider theme={theme.paperTheme} settings={PAPER_SETTINGS}>
                 <StatusBar style={theme.isDark ? 'light' : 'dark'} />
                 {children}
             </PaperProvider>
-        </AppThemeContext.Provider>
+        </AppearanceContext.Provider>
     );
 }
 

@@ -2,10 +2,10 @@ import { createContext, useContext } from 'react';
 
 import { lightTheme } from './themes';
 
-export const AppThemeContext = createContext(lightTheme);
+export const AppearanceContext = createContext(lightTheme);
 
 export function useAppTheme() {
-    return useContext(AppThemeContext);
+    return useContext(AppearanceContext);
 }
 
 /** Resolves `color`, which is a token name such as "textSecondary" or a color value. */

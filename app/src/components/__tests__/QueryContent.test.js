@@ -2,10 +2,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { stubApi, stubApiError, stubApiOffline, stubApiPending } from '../../../../dev/testing/api';
-import { CAMPUSES, setUpContent } from '../../../../dev/testing/contentBuilders';
+import { setUpContent } from '../../../../dev/testing/contentBuilders';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { useCampuses } from '../../hooks/useCampuses';
 import { QueryContent } from '../QueryContent';
+import { CAMPUSES } from '../../../../dev/testing/campuses';
+import { advanceTime } from '../../../../dev/testing/interactions';
 
 const OFFLINE_BAR = "You're offline. Showing saved information.";
 const ERROR_BAR = "Couldn't refresh. Showing saved information.";
@@ -44,7 +46,7 @@ describe('QueryContent without cached data', () => {
     test('shows "You\'re offline" after the 15 s timeout', async () => {
         stubApiPending('GET /campuses');
         await renderScreen(FirstCampusName);
-        await act(() => jest.advanceTimersByTimeAsync(15_100));
+        await advanceTime(15_100);
 
         expect(screen.getByText("You're offline")).toBeOnTheScreen();
     });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { renderScreen } from '../../../../dev/testing/renderScreen';
@@ -7,6 +7,7 @@ import { SearchField } from '../SearchField';
 import { SwitchRow } from '../SwitchRow';
 import { TextField } from '../TextField';
 import { useToast } from '../ToastProvider';
+import { advanceTime } from '../../../../dev/testing/interactions';
 
 function SaveButton() {
     const showToast = useToast();
@@ -51,7 +52,7 @@ test('a toast disappears after its duration', async () => {
     fireEvent.press(screen.getByRole('button', { name: 'Save' }));
     expect(screen.getByText('Saved')).toBeOnTheScreen();
 
-    await act(() => jest.advanceTimersByTimeAsync(5000));
+    await advanceTime(5000);
 
     expect(screen.queryByText('Saved')).toBeNull();
 });

@@ -12,6 +12,7 @@ import { useApiClient } from '../useApiClient';
 import { useAuthSession } from '../useAuthSession';
 import { useScreenQuery } from '../useScreenQuery';
 import { useSignInRedirect } from '../useSignInRedirect';
+import { advanceTime } from '../../../../dev/testing/interactions';
 
 const authSession = buildAuthSession();
 
@@ -125,7 +126,7 @@ test('a timeout does not sign out', async () => {
     stubApiPending('GET /classes');
     const { result } = await renderAppHook(usePrivateData, { authSession });
 
-    await act(() => jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS + 1));
+    await advanceTime(REQUEST_TIMEOUT_MS + 1);
 
     expect(result.current).toMatchObject({ isSignedIn: true, error: { kind: 'timeout' } });
 });

@@ -7,6 +7,7 @@ import { renderAppHook } from '../../../../dev/testing/renderAppHook';
 import { buildReminder, buildReminderNotification } from '../../lib/reminders';
 import { useReminderStore } from '../../stores/reminderStore';
 import { useReminderLifecycle } from '../useReminderLifecycle';
+import { advanceTime } from '../../../../dev/testing/interactions';
 
 const savedReminder = buildReminder(buildEvent(), 30);
 const savedNotification = buildReminderNotification(savedReminder);
@@ -18,7 +19,7 @@ async function renderLifecycle() {
     const stores = { reminders: { reminders: [savedReminder] } };
     const rendered = await renderAppHook(useReminderLifecycle, { services, stores });
     await waitFor(() => expect(rendered.queryClient.isFetching()).toBe(0));
-    await act(() => jest.advanceTimersByTimeAsync(10));
+    await advanceTime(10);
     return rendered;
 }
 

@@ -1,4 +1,6 @@
-import { buildRouteShapes, createSquareProjection, findNearbyStops } from '../busNetwork';
+import { findNearbyStops } from '../busNetwork';
+import { createSquareProjection } from '../squareProjection';
+import { buildBusRouteShapes } from '../busOverlay';
 
 const buildStop = (id, lat) => ({ id, lat, lng: 0 });
 const buildRoute = (id, stopIds) => ({ id, stopIds, color: id, path: [], branchPaths: [] });
@@ -6,8 +8,8 @@ const buildRoute = (id, stopIds) => ({ id, stopIds, color: id, path: [], branchP
 const network = { stops: [buildStop('library', 0), buildStop('gym', 0.001)] };
 const busRoutes = [buildRoute('blue', ['library']), buildRoute('green', ['gym', 'library'])];
 
-test("buildRouteShapes draws a shared stop once, in its first route's color", () => {
-    expect(buildRouteShapes(network, busRoutes).points).toMatchObject([
+test("buildBusRouteShapes draws a shared stop once, in its first route's color", () => {
+    expect(buildBusRouteShapes(network, busRoutes).points).toMatchObject([
         { id: 'library', color: 'blue' },
         { id: 'gym', color: 'green' },
     ]);
@@ -16,11 +18,14 @@ test("buildRouteShapes draws a shared stop once, in its first route's color", ()
 test.each([
     [1, [0]],
     [2, [2.5, 7.5]],
-])('buildRouteShapes offsets the lines of %i route(s) by %j', (routeCount, expectedOffsetsDp) => {
-    const { lines } = buildRouteShapes(network, busRoutes.slice(0, routeCount));
+])(
+    'buildBusRouteShapes offsets the lines of %i route(s) by %j',
+    (routeCount, expectedOffsetsDp) => {
+        const { lines } = buildBusRouteShapes(network, busRoutes.slice(0, routeCount));
 
-    expect(lines.map(line => line.offsetDp)).toEqual(expectedOffsetsDp);
-});
+        expect(lines.map(line => line.offsetDp)).toEqual(expectedOffsetsDp);
+    },
+);
 
 test('findNearbyStops returns the two nearest stops, nearest first', () => {
     const stops = [buildStop('third', 0.003), buildStop('second', 0.002), buildStop('first', 0)];

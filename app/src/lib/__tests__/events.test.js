@@ -1,4 +1,4 @@
-import { buildEvent, CAMPUSES, CONTENT_TEST_TIME } from '../../../../dev/testing/contentBuilders';
+import { buildEvent, CONTENT_TEST_TIME } from '../../../../dev/testing/contentBuilders';
 import { getCampusTimeZone } from '../campuses';
 import {
     buildEventRows,
@@ -6,6 +6,7 @@ import {
     formatEventStatus,
     getEventTimeLines,
 } from '../events';
+import { CAMPUSES } from '../../../../dev/testing/campuses';
 
 const CHICAGO = 'America/Chicago';
 

@@ -1,7 +1,7 @@
 import {
     buildEvent,
-    buildTimestamp,
     CONTENT_TEST_TIME,
+    buildContentTimestamp,
 } from '../../../../dev/testing/contentBuilders';
 import {
     buildReminder,
@@ -16,17 +16,17 @@ test.each([
 ])(
     'hasLeadTimePassed for 30 minutes is checked %d minutes before the start: %s',
     (minuteCount, expectedResult) => {
-        const event = buildEvent({ start: buildTimestamp(minuteCount) });
+        const event = buildEvent({ start: buildContentTimestamp(minuteCount) });
 
         expect(hasLeadTimePassed(event, 30, CONTENT_TEST_TIME)).toBe(expectedResult);
     },
 );
 
 test('buildUpdatedNotification notifies at once when the event moved to within the lead time', () => {
-    const reminder = buildReminder(buildEvent({ start: buildTimestamp(15) }), 30);
+    const reminder = buildReminder(buildEvent({ start: buildContentTimestamp(15) }), 30);
 
     expect(
-        buildUpdatedNotification(reminder, buildTimestamp(120), CONTENT_TEST_TIME),
+        buildUpdatedNotification(reminder, buildContentTimestamp(120), CONTENT_TEST_TIME),
     ).toMatchObject({
         body: 'Rescheduled, starts soon · Student Union',
         time: CONTENT_TEST_TIME + 5000,
@@ -34,9 +34,11 @@ test('buildUpdatedNotification notifies at once when the event moved to within t
 });
 
 test('buildUpdatedNotification does not repeat a delivered reminder when start is unchanged', () => {
-    const reminder = buildReminder(buildEvent({ start: buildTimestamp(15) }), 30);
+    const reminder = buildReminder(buildEvent({ start: buildContentTimestamp(15) }), 30);
 
-    expect(buildUpdatedNotification(reminder, buildTimestamp(15), CONTENT_TEST_TIME)).toBeNull();
+    expect(
+        buildUpdatedNotification(reminder, buildContentTimestamp(15), CONTENT_TEST_TIME),
+    ).toBeNull();
 });
 
 test('sortReminders orders upcoming events by start, ahead of ended ones', () => {
@@ -45,8 +47,8 @@ test('sortReminders orders upcoming events by start, ahead of ended ones', () =>
             buildReminder(
                 buildEvent({
                     id,
-                    start: buildTimestamp(minuteCount),
-                    end: buildTimestamp(minuteCount + 30),
+                    start: buildContentTimestamp(minuteCount),
+                    end: buildContentTimestamp(minuteCount + 30),
                 }),
                 10,
             ),

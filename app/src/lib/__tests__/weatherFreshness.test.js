@@ -1,12 +1,13 @@
 import {
-    buildTimestamp,
     buildWeather,
     CONTENT_TEST_TIME,
+    buildContentTimestamp,
 } from '../../../../dev/testing/contentBuilders';
 import { MINUTE_MS } from '../dateTime';
 import { getWeatherRefetchDelayMs, isWeatherStale, selectUpcomingHours } from '../weatherFreshness';
 
-const buildAgedWeather = ageMinutes => buildWeather({ fetchedAt: buildTimestamp(-ageMinutes) });
+const buildAgedWeather = ageMinutes =>
+    buildWeather({ fetchedAt: buildContentTimestamp(-ageMinutes) });
 
 test.each([
     [30, false],
@@ -26,7 +27,9 @@ test('getWeatherRefetchDelayMs waits 5 minutes when a reading is already stale',
 });
 
 test('selectUpcomingHours drops hours that have ended', () => {
-    const hours = [-100, -40, 20].map(minuteCount => ({ time: buildTimestamp(minuteCount) }));
+    const hours = [-100, -40, 20].map(minuteCount => ({
+        time: buildContentTimestamp(minuteCount),
+    }));
 
     expect(selectUpcomingHours(hours, CONTENT_TEST_TIME)).toEqual(hours.slice(1));
 });

@@ -7,7 +7,7 @@ import { formatTime } from '../../lib/dateTime';
 import { radii, spacing } from '../../theme/tokens';
 import { useAppTheme } from '../../theme/useAppTheme';
 import { arrivalPropType } from './busPropTypes';
-import { RouteBadge } from './RouteBadge';
+import { BusRouteBadge } from './BusRouteBadge';
 
 export const ARRIVAL_TILE_HEIGHT = 72;
 
@@ -31,7 +31,7 @@ export function ArrivalTile({ arrival, timeZone, hasRouteBadge }) {
                 { backgroundColor: isHighlighted ? colors.successFill : colors.surfaceMuted },
             ]}
         >
-            {hasRouteBadge && <RouteBadge busRoute={busRoute} isSmall />}
+            {hasRouteBadge && <BusRouteBadge busRoute={busRoute} isSmall />}
             <AppText variant="title" color={color}>
                 {isDue(etaMinutes) ? 'Due' : etaMinutes}
                 {!isDue(etaMinutes) && <AppText color={color}> min</AppText>}

@@ -3,11 +3,12 @@ import { useMemo } from 'react';
 
 import { SectionHeader } from '../../components/SectionHeader';
 import { useBusNetwork } from '../../hooks/useBusNetwork';
-import { findById, listRoutePaths, listRouteStops, listStopRoutes } from '../../lib/busNetwork';
+import { listBusRoutePaths, listBusRouteStops, listBusRoutesAtStop } from '../../lib/busNetwork';
 import { BusMapLayout } from './BusMapLayout';
-import { RouteHeading } from './RouteHeading';
+import { BusRouteHeading } from './BusRouteHeading';
 import { StopArrivals } from './StopArrivals';
 import { StopTimeline } from './StopTimeline';
+import { findById } from '../../lib/findById';
 
 export function BusRouteScreen() {
     const navigation = useNavigation();
@@ -16,12 +17,12 @@ export function BusRouteScreen() {
     const busRoute = findById(query.data?.busRoutes, busRouteId);
     const busRoutes = useMemo(() => (busRoute ? [busRoute] : []), [busRoute]);
     const camera = useMemo(
-        () => busRoute && { fitCoordinates: listRoutePaths(busRoute).flat() },
+        () => busRoute && { fitCoordinates: listBusRoutePaths(busRoute).flat() },
         [busRoute],
     );
-    const stops = busRoute ? listRouteStops(query.data, busRoutes) : [];
+    const stops = busRoute ? listBusRouteStops(query.data, busRoutes) : [];
     const selectedStop = findById(stops, stopId);
-    const hasOtherRoutes = selectedStop && listStopRoutes(query.data, stopId).length > 1;
+    const hasOtherRoutes = selectedStop && listBusRoutesAtStop(query.data, stopId).length > 1;
     const selectStop = stop => navigation.setParams({ stopId: stop.id });
 
     return (
@@ -39,7 +40,7 @@ export function BusRouteScreen() {
                     {selectedStop ? (
                         <StopArrivals stop={selectedStop} busRoutes={busRoutes} />
                     ) : (
-                        <RouteHeading busRoute={busRoute} />
+                        <BusRouteHeading busRoute={busRoute} />
                     )}
                     <SectionHeader
                         title="Stops"

@@ -5,12 +5,13 @@ import { View } from 'react-native';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useBusNetwork } from '../../hooks/useBusNetwork';
-import { findById, listStopRoutes } from '../../lib/busNetwork';
+import { listBusRoutesAtStop } from '../../lib/busNetwork';
 import { toCoordinates } from '../../lib/geometry';
 import { formatCount } from '../../lib/text';
 import { BusMapLayout } from './BusMapLayout';
-import { RouteBadge } from './RouteBadge';
+import { BusRouteBadge } from './BusRouteBadge';
 import { StopArrivals } from './StopArrivals';
+import { findById } from '../../lib/findById';
 
 // Wide enough to show a bus a few minutes away.
 const STOP_ZOOM = 15.3;
@@ -22,7 +23,7 @@ export function BusStopScreen() {
     const network = query.data;
     const stop = findById(network?.stops, stopId);
     const busRoutes = useMemo(
-        () => (network ? listStopRoutes(network, stopId) : []),
+        () => (network ? listBusRoutesAtStop(network, stopId) : []),
         [network, stopId],
     );
     const camera = useMemo(() => stop && { center: toCoordinates(stop), zoom: STOP_ZOOM }, [stop]);
@@ -31,7 +32,7 @@ export function BusStopScreen() {
         <ListRow
             key={busRoute.id}
             isFlush
-            leading={<RouteBadge busRoute={busRoute} />}
+            leading={<BusRouteBadge busRoute={busRoute} />}
             title={busRoute.name}
             value={formatCount(busRoute.stopIds.length, 'stop', 'stops')}
             onPress={() => navigation.navigate('BusRoute', { busRouteId: busRoute.id, stopId })}

@@ -9,7 +9,7 @@ import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
 import { useSelectedCampusId } from '../../hooks/useSelectedCampusId';
 import { CampusChip } from '../campuses/CampusChip';
 import { NearbyStopsSection } from './NearbyStopsSection';
-import { RouteCards } from './RouteCards';
+import { BusRouteCards } from './BusRouteCards';
 import { StarredStopsSection } from './StarredStopsSection';
 
 const STAR_HINT = (
@@ -40,7 +40,7 @@ export function BusesScreen() {
                 <StarredStopsSection campusId={campusId} empty={STAR_HINT} />
                 <NearbyStopsSection network={network} campusId={campusId} />
                 <SectionHeader title="Routes" />
-                <RouteCards busRoutes={busRoutes} />
+                <BusRouteCards busRoutes={busRoutes} />
             </>
         );
     }

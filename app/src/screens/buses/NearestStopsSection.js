@@ -9,7 +9,7 @@ import { useDistanceUnits } from '../../hooks/useDistanceUnits';
 import { formatDistance, formatSpokenDistance } from '../../lib/distance';
 import { spacing } from '../../theme/tokens';
 import { routeSummaryPropType } from './busPropTypes';
-import { RouteBadge } from './RouteBadge';
+import { BusRouteBadge } from './BusRouteBadge';
 
 const MAX_BADGE_COUNT = 3;
 
@@ -23,7 +23,7 @@ export function NearestStopsSection({ stops }) {
         const badges = (
             <View style={styles.badges}>
                 {routes.slice(0, MAX_BADGE_COUNT).map(busRoute => (
-                    <RouteBadge key={busRoute.id} busRoute={busRoute} isSmall />
+                    <BusRouteBadge key={busRoute.id} busRoute={busRoute} isSmall />
                 ))}
                 {routes.length > MAX_BADGE_COUNT && (
                     <AppText variant="secondary">+{routes.length - MAX_BADGE_COUNT}</AppText>

@@ -10,8 +10,8 @@ import { useToast } from '../../components/ToastProvider';
 import { useBusNetwork } from '../../hooks/useBusNetwork';
 import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
 import { useStarredStops } from '../../hooks/useStarredStops';
-import { findById } from '../../lib/busNetwork';
 import { StopRow } from './StopRow';
+import { findById } from '../../lib/findById';
 
 export function StarredStopList() {
     const navigation = useNavigation();

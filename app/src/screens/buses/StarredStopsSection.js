@@ -4,8 +4,8 @@ import { RowGroup } from '../../components/RowGroup';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useBusNetwork } from '../../hooks/useBusNetwork';
 import { useStarredStops } from '../../hooks/useStarredStops';
-import { findById } from '../../lib/busNetwork';
 import { StopRow } from './StopRow';
+import { findById } from '../../lib/findById';
 
 /** The campus's starred stops with their arrivals, on Home and the Buses tab. */
 export function StarredStopsSection({ campusId, empty = null }) {

@@ -5,7 +5,7 @@ import { useCampusTimeZone } from '../../hooks/useCampusTimeZone';
 import { useStopArrivals } from '../../hooks/useLiveBuses';
 import { ArrivalTiles } from './ArrivalTiles';
 import { busRoutePropType, stopPropType } from './busPropTypes';
-import { RouteBadge } from './RouteBadge';
+import { BusRouteBadge } from './BusRouteBadge';
 import { SheetHeading } from './SheetHeading';
 import { StarButton } from './StarButton';
 
@@ -20,7 +20,7 @@ export function StopArrivals({ stop, busRoutes }) {
             <SheetHeading
                 leading={
                     onlyRoute ? (
-                        <RouteBadge busRoute={onlyRoute} />
+                        <BusRouteBadge busRoute={onlyRoute} />
                     ) : (
                         <IconTile icon="bus-outline" />
                     )

@@ -9,18 +9,18 @@ import { useIsLargeText } from '../../components/useIsLargeText';
 import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { useStopArrivals } from '../../hooks/useLiveBuses';
 import { formatLaterArrivals, formatSpokenEta } from '../../lib/busArrivals';
-import { listStopRoutes } from '../../lib/busNetwork';
+import { listBusRoutesAtStop } from '../../lib/busNetwork';
 import { joinDetails } from '../../lib/text';
 import { networkPropType, stopPropType } from './busPropTypes';
 import { EtaText } from './EtaText';
-import { RouteBadge } from './RouteBadge';
+import { BusRouteBadge } from './BusRouteBadge';
 
 /** A stop with its next arrivals. The badge is that of the first bus to arrive. */
 export function StopRow({ network, stop, detail, action }) {
     const navigation = useNavigation();
     const isNarrowScreen = useIsNarrowScreen();
     const isStacked = useIsLargeText() || (Boolean(action) && isNarrowScreen);
-    const { arrivals, status } = useStopArrivals(stop.id, listStopRoutes(network, stop.id));
+    const { arrivals, status } = useStopArrivals(stop.id, listBusRoutesAtStop(network, stop.id));
     const [nextArrival] = arrivals;
     const statusLabel = status.kind === 'live' ? null : status.label;
     const spokenArrivals = arrivals.map(
@@ -52,7 +52,7 @@ export function StopRow({ network, stop, detail, action }) {
         <ListRow
             leading={
                 nextArrival ? (
-                    <RouteBadge busRoute={nextArrival.busRoute} />
+                    <BusRouteBadge busRoute={nextArrival.busRoute} />
                 ) : (
                     <IconTile icon="bus-outline" tone="neutral" />
                 )

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { useRouteArrivals } from '../../hooks/useLiveBuses';
+import { useBusRouteArrivals } from '../../hooks/useLiveBuses';
 import { useStarredStops } from '../../hooks/useStarredStops';
 import { formatSpokenEta } from '../../lib/busArrivals';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/tokens';
@@ -16,7 +16,7 @@ import { EtaText } from './EtaText';
 export function StopTimeline({ busRoute, stops, selectedStopId, onStopPress }) {
     const { colors } = useAppTheme();
     const { isStarred } = useStarredStops();
-    const arrivals = useRouteArrivals(busRoute);
+    const arrivals = useBusRouteArrivals(busRoute);
     const lineStyle = { backgroundColor: busRoute.color };
     const dotStyle = { borderColor: busRoute.color, backgroundColor: colors.surface };
 

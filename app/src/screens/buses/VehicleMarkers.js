@@ -1,12 +1,12 @@
 import PropTypes from 'prop-types';
 
 import { useVehicles } from '../../hooks/useLiveBuses';
-import { findById } from '../../lib/busNetwork';
 import { BUS_POLL_INTERVAL_MS, isPositionStale } from '../../lib/busStatus';
 import { toCoordinates } from '../../lib/geometry';
-import { GlidingMarker } from '../map/GlidingMarker';
+import { AnimatedMarker } from '../map/AnimatedMarker';
 import { busRoutePropType } from './busPropTypes';
 import { VehicleIcon } from './VehicleIcon';
+import { findById } from '../../lib/findById';
 
 /** Polls for the vehicles itself, so that a poll does not render the map around it. */
 export function VehicleMarkers({ Marker, busRoutes }) {
@@ -14,7 +14,7 @@ export function VehicleMarkers({ Marker, busRoutes }) {
     const { vehicles = [], currentTime } = useVehicles(busRoutes, onlyRouteId);
 
     return vehicles.map(vehicle => (
-        <GlidingMarker
+        <AnimatedMarker
             key={vehicle.id}
             Marker={Marker}
             coordinates={toCoordinates(vehicle)}
@@ -26,7 +26,7 @@ export function VehicleMarkers({ Marker, busRoutes }) {
                 isStale={isPositionStale(vehicle.updatedAt, currentTime)}
                 hasLabel={!onlyRouteId}
             />
-        </GlidingMarker>
+        </AnimatedMarker>
     ));
 }
 

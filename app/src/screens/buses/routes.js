@@ -1,6 +1,6 @@
 import { MAP_SCREEN_OPTIONS } from '../map/mapScreenOptions';
 
-export const busRoutes = [
+export const transitRoutes = [
     {
         name: 'BusRoute',
         path: 'bus-routes/:busRouteId',

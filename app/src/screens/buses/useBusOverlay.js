@@ -1,12 +1,13 @@
 import { useMemo } from 'react';
 
-import { buildRouteShapes } from '../../lib/busNetwork';
 import { VehicleMarkers } from './VehicleMarkers';
+import { buildBusRouteShapes } from '../../lib/busOverlay';
 
 /** Returns the map overlay of `busRoutes`, which must be memoized, or null if there are none. */
 export function useBusOverlay({ network, busRoutes, selectedStopId, onStopPress }) {
     const shapes = useMemo(
-        () => (busRoutes.length > 0 ? buildRouteShapes(network, busRoutes, selectedStopId) : null),
+        () =>
+            busRoutes.length > 0 ? buildBusRouteShapes(network, busRoutes, selectedStopId) : null,
         [network, busRoutes, selectedStopId],
     );
     return (

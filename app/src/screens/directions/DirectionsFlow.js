@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { useDirectionsMap } from '../../hooks/useDirectionsMap';
 import { useGuidance } from '../../hooks/useGuidance';
 import { useMapSelection } from '../../hooks/useMapSelection';
-import { useRoutePlan } from '../../hooks/useRoutePlan';
-import { useRouteTarget } from '../../hooks/useRouteTarget';
+import { useWalkingRoutePlan } from '../../hooks/useWalkingRoutePlan';
+import { useWalkingRouteTarget } from '../../hooks/useWalkingRouteTarget';
 import { useStepFreeChoice } from '../../hooks/useStepFreeChoice';
 import { useUserLocation } from '../../hooks/useUserLocation';
 import { getDisplayedCoordinates } from '../../lib/routeOverlay';
@@ -21,12 +21,15 @@ import { RoutePreview } from './RoutePreview';
 /** One map under the route preview, then under turn-by-turn guidance. */
 export function DirectionsFlow({ buildingId, parkingLotId }) {
     const navigation = useNavigation();
-    const { endpoint: target, query: targetQuery } = useRouteTarget({ buildingId, parkingLotId });
+    const { endpoint: target, query: targetQuery } = useWalkingRouteTarget({
+        buildingId,
+        parkingLotId,
+    });
     const stepFreeChoice = useStepFreeChoice();
     const guidanceState = useGuidance(stepFreeChoice.isStepFree);
     const { guidance } = guidanceState;
     const userLocation = useUserLocation({ onFix: guidanceState.handleFix });
-    const plan = useRoutePlan({
+    const plan = useWalkingRoutePlan({
         target,
         userLocation,
         isStepFree: stepFreeChoice.isStepFree,
@@ -49,7 +52,7 @@ export function DirectionsFlow({ buildingId, parkingLotId }) {
     };
 
     // Going back during guidance returns to the preview.
-    usePreventRemove(guidanceState.isUnderway, guidanceState.end);
+    usePreventRemove(guidanceState.isActive, guidanceState.end);
 
     // Without a location, the end that needs it has to be replaced by a building.
     const locationRole = plan.start.isUserLocation ? 'start' : 'destination';

@@ -22,7 +22,7 @@ export const guidancePropType = PropTypes.shape({
     offRouteCoordinates: coordinatesPropType,
 });
 
-/** The result of useRoutePlan. */
+/** The result of useWalkingRoutePlan. */
 export const planPropType = PropTypes.shape({
     start: endpointPropType.isRequired,
     destination: endpointPropType,

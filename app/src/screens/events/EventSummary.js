@@ -8,20 +8,21 @@ import { RowGroup } from '../../components/RowGroup';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useCampuses } from '../../hooks/useCampuses';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { findCampus, getCampusTimeZone } from '../../lib/campuses';
+import { getCampusTimeZone } from '../../lib/campuses';
 import { describeEventSchedule, formatEventStatus } from '../../lib/events';
 import { radii, spacing } from '../../theme/tokens';
 import { useAppTheme } from '../../theme/useAppTheme';
 import { DirectionsButton } from '../directions/DirectionsButton';
 import { eventPropType } from './eventPropType';
 import { ReminderControls } from './ReminderControls';
+import { findById } from '../../lib/findById';
 
 export function EventSummary({ event }) {
     const { colors } = useAppTheme();
     const currentTime = useCurrentTime();
     const { data: campuses } = useCampuses();
     const timeZone = getCampusTimeZone(campuses, event.campusId);
-    const campusName = findCampus(campuses, event.campusId)?.name;
+    const campusName = findById(campuses, event.campusId)?.name;
     const locationTitle = event.location || campusName;
     const { dates, times } = describeEventSchedule(event, timeZone);
 

@@ -10,10 +10,11 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useCampuses } from '../../hooks/useCampuses';
 import { useEvents } from '../../hooks/useEvents';
 import { useSelectedCampusId } from '../../hooks/useSelectedCampusId';
-import { findCampus, getCampusTimeZone, sortSelectedCampusFirst } from '../../lib/campuses';
+import { getCampusTimeZone, sortSelectedCampusFirst } from '../../lib/campuses';
 import { buildEventRows } from '../../lib/events';
 import { spacing } from '../../theme/tokens';
 import { EventRow } from './EventRow';
+import { findById } from '../../lib/findById';
 
 export function EventsScreen() {
     const { data: campuses = [] } = useCampuses();
@@ -41,7 +42,7 @@ export function EventsScreen() {
                     event={row.event}
                     timeZone={getTimeZone(row.event.campusId)}
                     currentTime={currentTime}
-                    context={campusId ? null : findCampus(campuses, row.event.campusId)?.name}
+                    context={campusId ? null : findById(campuses, row.event.campusId)?.name}
                 />
             </RowGroupItem>
         );
@@ -49,12 +50,14 @@ export function EventsScreen() {
 
     return (
         <Screen title="Events">
-            <ChipRow
-                aria-label="Campus"
-                options={[{ value: null, label: 'All' }, ...campusOptions]}
-                value={campusId}
-                onChange={setCampusId}
-            />
+            {campuses.length > 1 && (
+                <ChipRow
+                    aria-label="Campus"
+                    options={[{ value: null, label: 'All' }, ...campusOptions]}
+                    value={campusId}
+                    onChange={setCampusId}
+                />
+            )}
             <QueryList
                 key={campusId}
                 query={query}

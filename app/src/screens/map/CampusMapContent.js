@@ -9,7 +9,7 @@ import { useMapViewport } from '../../hooks/useMapViewport';
 import { useServices } from '../../hooks/useServices';
 import { findPressTarget } from '../../lib/mapPress';
 import { useAppTheme } from '../../theme/useAppTheme';
-import { GlidingMarker } from './GlidingMarker';
+import { AnimatedMarker } from './AnimatedMarker';
 import { LocationDot } from './LocationDot';
 import { ATTRIBUTION_HEIGHT, MapAttribution } from './MapAttribution';
 import { MapLabels } from './MapLabels';
@@ -21,7 +21,7 @@ import {
 } from './mapPropTypes';
 
 const NO_ITEMS = [];
-const LOCATION_GLIDE_DURATION_MS = 1000;
+const LOCATION_ANIMATION_DURATION_MS = 1000;
 
 // The camera ignores the part of an expanded sheet beyond this fraction of the map's height.
 const MAX_BOTTOM_INSET_FRACTION = 0.55;
@@ -90,13 +90,13 @@ export function CampusMapContent({
             {!hasGlyphs && <MapLabels Marker={Marker} pins={pins} viewport={visibleViewport} />}
             {overlay?.renderMarkers?.(Marker)}
             {userFix && (
-                <GlidingMarker
+                <AnimatedMarker
                     Marker={Marker}
                     coordinates={userFix.coordinates}
-                    durationMs={LOCATION_GLIDE_DURATION_MS}
+                    durationMs={LOCATION_ANIMATION_DURATION_MS}
                 >
                     <LocationDot />
-                </GlidingMarker>
+                </AnimatedMarker>
             )}
         </>
     );

@@ -6,17 +6,18 @@ import { Paragraphs } from '../../components/Paragraphs';
 import { RemoteImage } from '../../components/RemoteImage';
 import { useCampuses } from '../../hooks/useCampuses';
 import { useSelectedCampusId } from '../../hooks/useSelectedCampusId';
-import { findCampus, getCampusTimeZone } from '../../lib/campuses';
+import { getCampusTimeZone } from '../../lib/campuses';
 import { formatLongDate } from '../../lib/dateTime';
 import { joinDetails } from '../../lib/text';
 import { radii, spacing } from '../../theme/tokens';
 import { articlePropType } from './articlePropType';
+import { findById } from '../../lib/findById';
 
 export function ArticleBody({ article }) {
     const { data: campuses } = useCampuses();
     const selectedCampusId = useSelectedCampusId();
     const timeZone = getCampusTimeZone(campuses, article.campusId ?? selectedCampusId);
-    const campusName = findCampus(campuses, article.campusId)?.name;
+    const campusName = findById(campuses, article.campusId)?.name;
 
     return (
         <View style={styles.article}>

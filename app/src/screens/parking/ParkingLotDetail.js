@@ -3,10 +3,11 @@ import { QueryStatusBar } from '../../components/QueryStatusBar';
 import { useParkingLots } from '../../hooks/useParkingLots';
 import { MissingDetail } from '../map/MissingDetail';
 import { ParkingLotSummary } from './ParkingLotSummary';
+import { findById } from '../../lib/findById';
 
 export function ParkingLotDetail({ parkingLotId, closeButton }) {
     const query = useParkingLots();
-    const parkingLot = query.data?.find(lot => lot.id === parkingLotId);
+    const parkingLot = findById(query.data, parkingLotId);
     if (!parkingLot) {
         return <MissingDetail query={query} subject="parking lot" closeButton={closeButton} />;
     }

@@ -7,7 +7,7 @@ import { QueryScrollView } from '../../components/QueryScrollView';
 import { Screen } from '../../components/Screen';
 import { useAlbum } from '../../hooks/useAlbums';
 import { darkTheme } from '../../theme/themes';
-import { AppThemeContext } from '../../theme/useAppTheme';
+import { AppearanceContext } from '../../theme/useAppTheme';
 import { PhotoViewer } from './PhotoViewer';
 
 export function PhotoViewerScreen() {
@@ -39,13 +39,13 @@ export function PhotoViewerScreen() {
         );
     }
     return (
-        <AppThemeContext.Provider value={darkTheme}>
+        <AppearanceContext.Provider value={darkTheme}>
             {isFocused && <StatusBar style="light" />}
             <PhotoViewer
                 key={`${photoId}:${query.data.photos.length}`}
                 photos={query.data.photos}
                 initialIndex={photoIndex}
             />
-        </AppThemeContext.Provider>
+        </AppearanceContext.Provider>
     );
 }

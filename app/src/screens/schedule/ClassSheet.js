@@ -17,10 +17,11 @@ import {
 import { DirectionsButton } from '../directions/DirectionsButton';
 import { InstructorSection } from './InstructorSection';
 import { classSessionPropType } from './propTypes';
+import { findById } from '../../lib/findById';
 
 export function ClassSheet({ classSession, cancelledDateKey, onClose }) {
     const navigation = useNavigation();
-    const campus = useCampuses().data?.find(({ id }) => id === classSession.campusId);
+    const campus = findById(useCampuses().data, classSession.campusId);
 
     function openOffice(buildingId) {
         onClose();

@@ -19,12 +19,13 @@ import { spacing } from '../../theme/tokens';
 import { DirectionsButton } from '../directions/DirectionsButton';
 import { ClassSheet } from './ClassSheet';
 import { meetingPropType } from './propTypes';
+import { findById } from '../../lib/findById';
 
 export function NextMeetingCard({ meeting, currentTime }) {
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     const { classSession } = meeting;
     const { buildingId } = classSession;
-    const building = useBuildings().data?.find(({ id }) => id === buildingId);
+    const building = findById(useBuildings().data, buildingId);
     const walkingEstimate = useWalkingEstimate(building ?? null);
 
     return (

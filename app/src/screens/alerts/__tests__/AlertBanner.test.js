@@ -1,19 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 
-import {
-    ALERT_CAMPUSES,
-    buildAdvisory,
-    buildAlert,
-    buildTimestamp,
-} from '../../../../../dev/testing/alertBuilders';
+import { buildAdvisory, buildAlert } from '../../../../../dev/testing/alertBuilders';
 import { stubApi } from '../../../../../dev/testing/api';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
 import { lightColors } from '../../../theme/colors';
 import { AlertBanner } from '../AlertBanner';
+import { buildTimestamp } from '../../../../../dev/testing/timestamps';
+import { CAMPUSES } from '../../../../../dev/testing/campuses';
 
 async function renderBanner(reply) {
-    stubApi('GET /campuses', ALERT_CAMPUSES);
+    stubApi('GET /campuses', CAMPUSES);
     stubApi('GET /alerts', reply);
     const result = await renderScreen(<AlertBanner campusId="north" />);
     await screen.findByTestId('alert-banner');
@@ -78,7 +75,7 @@ test('AlertBanner uses the server clock when the device is 5 minutes ahead', asy
         issuedAt: buildTimestamp(-360_000),
         expiresAt: buildTimestamp(-60_000),
     });
-    stubApi('GET /campuses', () => HttpResponse.json(ALERT_CAMPUSES, { headers }));
+    stubApi('GET /campuses', () => HttpResponse.json(CAMPUSES, { headers }));
     stubApi('GET /alerts', () => HttpResponse.json([alert], { headers }));
 
     await renderScreen(<AlertBanner campusId="north" />);

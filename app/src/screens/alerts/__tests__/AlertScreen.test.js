@@ -1,17 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-    ALERT_CAMPUSES,
-    buildAdvisory,
-    buildAlert,
-} from '../../../../../dev/testing/alertBuilders';
+import { buildAdvisory, buildAlert } from '../../../../../dev/testing/alertBuilders';
 import { stubApi, stubApiError, stubApiOffline } from '../../../../../dev/testing/api';
 import { setFontScale } from '../../../../../dev/testing/fontScale';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
 import { AlertScreen } from '../AlertScreen';
+import { CAMPUSES } from '../../../../../dev/testing/campuses';
 
 function renderAlertScreen(alertId = 'gas-leak') {
-    stubApi('GET /campuses', ALERT_CAMPUSES);
+    stubApi('GET /campuses', CAMPUSES);
     return renderScreen(AlertScreen, { params: { alertId } });
 }
 

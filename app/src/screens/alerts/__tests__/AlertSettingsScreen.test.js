@@ -1,14 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { ALERT_CAMPUSES, ALERT_CATEGORIES } from '../../../../../dev/testing/alertBuilders';
+import { ALERT_CATEGORIES } from '../../../../../dev/testing/alertBuilders';
 import { stubApi } from '../../../../../dev/testing/api';
 import { setFontScale } from '../../../../../dev/testing/fontScale';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
 import { AlertSettingsScreen } from '../AlertSettingsScreen';
+import { CAMPUSES } from '../../../../../dev/testing/campuses';
 
 test('AlertSettingsScreen turns a category on at 200% text size', async () => {
     setFontScale(2);
-    stubApi('GET /campuses', ALERT_CAMPUSES);
+    stubApi('GET /campuses', CAMPUSES);
     stubApi('GET /alert-categories', ALERT_CATEGORIES);
     const { label } = ALERT_CATEGORIES.find(({ severity }) => severity === 'info');
     await renderScreen(AlertSettingsScreen);

@@ -5,15 +5,15 @@ import { Platform } from 'react-native';
 
 import bundledContent from '../../../../assets/emergency.json';
 import {
-    ALERT_CAMPUSES,
     ALERT_CATEGORIES,
     buildAlert,
     buildPushData,
-    buildTimestamp,
 } from '../../../../../dev/testing/alertBuilders';
 import { stubApi } from '../../../../../dev/testing/api';
 import { setDeviceOnline } from '../../../../../dev/testing/nativeMocks/netInfo';
 import { renderDeviceApp } from '../../../../../dev/testing/renderDeviceApp';
+import { buildTimestamp } from '../../../../../dev/testing/timestamps';
+import { CAMPUSES } from '../../../../../dev/testing/campuses';
 
 function buildNotification(alert) {
     return { request: { content: { data: buildPushData(alert) } } };
@@ -27,7 +27,7 @@ async function openEmergencyScreen() {
 beforeEach(() => {
     jest.mocked(Notifications.getPermissionsAsync).mockResolvedValue({ granted: true });
     jest.mocked(Notifications.getLastNotificationResponse).mockReturnValue(null);
-    stubApi('GET /campuses', ALERT_CAMPUSES);
+    stubApi('GET /campuses', CAMPUSES);
     stubApi('GET /alert-categories', ALERT_CATEGORIES);
 });
 

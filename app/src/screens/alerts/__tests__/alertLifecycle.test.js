@@ -1,15 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import {
-    buildAdvisory,
-    buildAlert,
-    buildPushData,
-    buildTimestamp,
-} from '../../../../../dev/testing/alertBuilders';
+import { buildAdvisory, buildAlert, buildPushData } from '../../../../../dev/testing/alertBuilders';
 import { stubApi, stubApiOffline } from '../../../../../dev/testing/api';
 import { setAppState } from '../../../../../dev/testing/appState';
 import { renderApp } from '../../../../../dev/testing/renderApp';
+import { buildTimestamp } from '../../../../../dev/testing/timestamps';
 
 const POLL_INTERVAL_MS = 30_000;
 

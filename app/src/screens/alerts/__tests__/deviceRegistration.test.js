@@ -1,13 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../../../dev/fakes/createFakeServices';
-import { ALERT_CAMPUSES, ALERT_CATEGORIES } from '../../../../../dev/testing/alertBuilders';
+import { ALERT_CATEGORIES } from '../../../../../dev/testing/alertBuilders';
 import { stubApi, stubApiError } from '../../../../../dev/testing/api';
 import { setAppState } from '../../../../../dev/testing/appState';
 import { renderApp } from '../../../../../dev/testing/renderApp';
 import { renderAppHook } from '../../../../../dev/testing/renderAppHook';
 import { useDeviceSync } from '../../../hooks/useDeviceSync';
 import { DAY_MS } from '../../../lib/dateTime';
+import { CAMPUSES } from '../../../../../dev/testing/campuses';
 
 const SETTINGS_URL = 'campusguide://settings/alerts';
 const NORTH_ADVISORIES = { campusId: 'north', categories: ['safety', 'weather'] };
@@ -17,7 +18,7 @@ let requests;
 let services;
 
 beforeEach(() => {
-    stubApi('GET /campuses', ALERT_CAMPUSES);
+    stubApi('GET /campuses', CAMPUSES);
     stubApi('GET /alert-categories', ALERT_CATEGORIES);
     requests = stubApi('PUT /devices/:installationId', {});
     services = createFakeServices();

@@ -14,13 +14,13 @@ import { setFontScale } from '../../../../../dev/testing/fontScale';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
 import { ACCESS_TOKEN_KEY } from '../../../stores/authSessionStore';
 import { SignInScreen } from '../SignInScreen';
+import { pressButton } from '../../../../../dev/testing/interactions';
 
 const EMAIL = 'maya@larkspur.example';
 const CODE = '12345678';
 
 const getEmailField = () => screen.getByLabelText('University email');
 const findCodeField = () => screen.findByLabelText('8-digit code');
-const pressButton = name => fireEvent.press(screen.getByRole('button', { name }));
 
 let codeRequests;
 

@@ -6,9 +6,10 @@ import {
     stubMapApi,
 } from '../../../../../dev/testing/mapBuilders';
 import { setFontScale } from '../../../../../dev/testing/fontScale';
-import { createMapServices, pressControl } from '../../../../../dev/testing/mapInteractions';
+import { createMapServices } from '../../../../../dev/testing/mapInteractions';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
 import { BuildingScreen } from '../BuildingScreen';
+import { pressControl } from '../../../../../dev/testing/interactions';
 
 function renderBuilding({ buildingId = 'north-lib', ...options } = {}) {
     return renderScreen(BuildingScreen, { params: { buildingId }, ...options });

@@ -5,7 +5,6 @@ import { setAppState } from '../../../../../dev/testing/appState';
 import {
     BLUE_LOOP,
     buildArrival,
-    buildTimestamp,
     buildVehicle,
     stubBusApi,
 } from '../../../../../dev/testing/busBuilders';
@@ -13,11 +12,11 @@ import { setFontScale } from '../../../../../dev/testing/fontScale';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
 import { BUS_POLL_INTERVAL_MS } from '../../../lib/busStatus';
 import { BusRouteScreen } from '../BusRouteScreen';
+import { buildTimestamp } from '../../../../../dev/testing/timestamps';
+import { advanceTime } from '../../../../../dev/testing/interactions';
 
 const ROUTE_PARAMS = { busRouteId: 'north:blue' };
 const STOP_PARAMS = { ...ROUTE_PARAMS, stopId: 'north:library' };
-
-const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 async function renderLiveRoute(params = ROUTE_PARAMS) {
     const result = await renderScreen(BusRouteScreen, { params });
@@ -133,7 +132,9 @@ test.each([
 });
 
 test('BusRouteScreen shows when a bus on a layover leaves', async () => {
-    stubBusApi({ arrivals: [buildArrival({ etaMinutes: 0, departsAt: buildTimestamp(600) })] });
+    stubBusApi({
+        arrivals: [buildArrival({ etaMinutes: 0, departsAt: buildTimestamp(600 * 1000) })],
+    });
 
     await renderLiveRoute(STOP_PARAMS);
 

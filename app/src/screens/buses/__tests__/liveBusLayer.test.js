@@ -3,14 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { stubApiError } from '../../../../../dev/testing/api';
 import { buildVehicle, stubBusApi } from '../../../../../dev/testing/busBuilders';
 import { stubMapApi } from '../../../../../dev/testing/mapBuilders';
-import {
-    advanceSeconds,
-    getMap,
-    getMapFeatures,
-    pressControl,
-} from '../../../../../dev/testing/mapInteractions';
+import { advanceSeconds, getMap, getMapFeatures } from '../../../../../dev/testing/mapInteractions';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
 import { MapScreen } from '../../map/MapScreen';
+import { pressControl } from '../../../../../dev/testing/interactions';
 
 async function showLiveBuses() {
     await renderScreen(MapScreen);

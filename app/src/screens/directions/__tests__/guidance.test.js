@@ -11,11 +11,11 @@ import {
     createMapServices,
     getMap,
     moveUser,
-    pressControl,
 } from '../../../../../dev/testing/mapInteractions';
 import { setFontScale } from '../../../../../dev/testing/fontScale';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
 import { DirectionsScreen } from '../DirectionsScreen';
+import { pressControl } from '../../../../../dev/testing/interactions';
 
 const OFF_ROUTE_OFFSET_M = [-50, 0];
 const NEW_ROUTE = buildWalkingRoute({

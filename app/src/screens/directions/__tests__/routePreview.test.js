@@ -10,11 +10,11 @@ import {
     createMapServices,
     getMapFeatures,
     moveUser,
-    pressControl,
 } from '../../../../../dev/testing/mapInteractions';
 import { setFontScale } from '../../../../../dev/testing/fontScale';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
 import { DirectionsScreen } from '../DirectionsScreen';
+import { pressControl } from '../../../../../dev/testing/interactions';
 
 const STEP_FREE_STORES = { mapPreferences: { isStepFree: true } };
 const findRoute = () => screen.findByText('Turn right onto Library Lane');

@@ -18,12 +18,13 @@ import { renderDeviceApp } from '../../../../../dev/testing/renderDeviceApp';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
 import { SEARCH_DEBOUNCE_MS } from '../../../hooks/usePeopleSearch';
 import { DirectoryScreen } from '../DirectoryScreen';
+import { advanceTime } from '../../../../../dev/testing/interactions';
 
 const person = buildPerson();
 const buildResult = (...items) => ({ items, hasMore: false });
 const typeSearch = text => fireEvent.changeText(screen.getByRole('searchbox'), text);
 const selectFilter = name => fireEvent.press(screen.getByRole('radio', { name }));
-const elapseDebounce = () => act(() => jest.advanceTimersByTimeAsync(2 * SEARCH_DEBOUNCE_MS));
+const elapseDebounce = () => advanceTime(2 * SEARCH_DEBOUNCE_MS);
 
 beforeEach(() => {
     jest.useFakeTimers({ advanceTimers: true });

@@ -8,10 +8,10 @@ import {
 } from '../../../../../dev/testing/directoryBuilders';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
 import { SavedContactList } from '../SavedContactList';
+import { pressButton } from '../../../../../dev/testing/interactions';
 
 const person = buildPerson();
 const stores = buildSavedContactStores(buildSavedContact({ note: 'Transcripts' }));
-const pressButton = name => fireEvent.press(screen.getByRole('button', { name }));
 
 beforeEach(() => {
     stubApi('GET /people/:id', person);

@@ -1,15 +1,12 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../../../dev/fakes/createFakeServices';
-import {
-    buildAdvisory,
-    buildAlert,
-    buildTimestamp,
-} from '../../../../../dev/testing/alertBuilders';
+import { buildAdvisory, buildAlert } from '../../../../../dev/testing/alertBuilders';
 import { stubApi, stubApiError, stubApiOffline } from '../../../../../dev/testing/api';
 import { setFontScale } from '../../../../../dev/testing/fontScale';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
 import { EmergencyScreen } from '../EmergencyScreen';
+import { buildTimestamp } from '../../../../../dev/testing/timestamps';
 
 const EMERGENCY_CONTENT = {
     checklistItems: [

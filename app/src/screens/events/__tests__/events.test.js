@@ -4,13 +4,14 @@ import { stubApi, stubApiError } from '../../../../../dev/testing/api';
 import {
     buildEvent,
     buildPage,
-    buildTimestamp,
     setUpContent,
+    buildContentTimestamp,
 } from '../../../../../dev/testing/contentBuilders';
 import { setFontScale } from '../../../../../dev/testing/fontScale';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
 import { EventScreen } from '../EventScreen';
 import { EventsScreen } from '../EventsScreen';
+import { advanceTime } from '../../../../../dev/testing/interactions';
 
 const params = { eventId: 'club-fair' };
 
@@ -45,12 +46,14 @@ test('EventsScreen requests the selected campus, then all campuses when All is p
 test('EventsScreen drops an event when it ends, without a refetch', async () => {
     stubApi(
         'GET /events',
-        buildPage([buildEvent({ start: buildTimestamp(-60), end: buildTimestamp(2) })]),
+        buildPage([
+            buildEvent({ start: buildContentTimestamp(-60), end: buildContentTimestamp(2) }),
+        ]),
     );
     await renderScreen(EventsScreen);
     await screen.findByText('Spring club fair');
 
-    await act(() => jest.advanceTimersByTimeAsync(3 * 60_000));
+    await advanceTime(3 * 60_000);
 
     expect(screen.getByText('No upcoming events')).toBeOnTheScreen();
 });

@@ -6,8 +6,8 @@ import { createFakeServices } from '../../../../../dev/fakes/createFakeServices'
 import { stubApi } from '../../../../../dev/testing/api';
 import {
     buildEvent,
-    buildTimestamp,
     setUpContent,
+    buildContentTimestamp,
 } from '../../../../../dev/testing/contentBuilders';
 import { renderDeviceApp } from '../../../../../dev/testing/renderDeviceApp';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
@@ -108,7 +108,7 @@ test('removing a reminder cancels its notification', async () => {
 });
 
 test('a lead time that has passed is disabled', async () => {
-    stubApi('GET /events/club-fair', buildEvent({ start: buildTimestamp(45) }));
+    stubApi('GET /events/club-fair', buildEvent({ start: buildContentTimestamp(45) }));
     await renderScreen(EventScreen, { params });
 
     fireEvent.press(await screen.findByText('Add reminder'));

@@ -8,12 +8,12 @@ import {
     createMapServices,
     getMap,
     getMapFeatures,
-    pressControl,
     pressMap,
 } from '../../../../../dev/testing/mapInteractions';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
 import { getDistanceM } from '../../../lib/geometry';
 import { MapScreen } from '../MapScreen';
+import { pressControl } from '../../../../../dev/testing/interactions';
 
 const getPinNames = () => getMapFeatures('pins').map(pin => pin.properties.name);
 const getCameraDistanceM = coordinates => getDistanceM(getMap().props.viewport.center, coordinates);

@@ -7,8 +7,9 @@ import {
     offsetCoordinates,
     stubMapApi,
 } from '../../../../../dev/testing/mapBuilders';
-import { advanceSeconds, pressControl } from '../../../../../dev/testing/mapInteractions';
+import { advanceSeconds } from '../../../../../dev/testing/mapInteractions';
 import { renderDeviceApp } from '../../../../../dev/testing/renderDeviceApp';
+import { pressControl } from '../../../../../dev/testing/interactions';
 
 function buildDeviceLocation(offsetM) {
     const [longitude, latitude] = offsetCoordinates(...offsetM);

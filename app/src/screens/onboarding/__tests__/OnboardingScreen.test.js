@@ -4,10 +4,7 @@ import { createFakeServices } from '../../../../../dev/fakes/createFakeServices'
 import { setUpContent } from '../../../../../dev/testing/contentBuilders';
 import { setFontScale } from '../../../../../dev/testing/fontScale';
 import { renderApp } from '../../../../../dev/testing/renderApp';
-
-async function pressButton(name) {
-    fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { pressControl } from '../../../../../dev/testing/interactions';
 
 async function launchOffline() {
     const services = createFakeServices();
@@ -25,8 +22,8 @@ test.each([1, 2])(
         await renderApp({ settings: null });
 
         fireEvent.press(await screen.findByRole('radio', { name: /Harbor Campus/ }));
-        await pressButton('Continue');
-        await pressButton('Turn on emergency alerts');
+        await pressControl('Continue');
+        await pressControl('Turn on emergency alerts');
 
         expect(
             await screen.findByRole('button', { name: 'Harbor Campus, change campus' }),
@@ -46,7 +43,7 @@ test('an offline first launch lists the campuses once it connects', async () => 
 test('an offline first launch reaches Emergency', async () => {
     await launchOffline();
 
-    await pressButton('Emergency');
+    await pressControl('Emergency');
 
     expect(await screen.findByRole('heading', { name: 'Emergency' })).toBeOnTheScreen();
 });
@@ -54,8 +51,8 @@ test('an offline first launch reaches Emergency', async () => {
 test('an offline first launch reaches Home', async () => {
     await launchOffline();
 
-    await pressButton('Choose later');
-    await pressButton('Not now');
+    await pressControl('Choose later');
+    await pressControl('Not now');
 
     expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
 });

@@ -1,21 +1,22 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../../../dev/fakes/createFakeServices';
 import { stubApi, stubApiError } from '../../../../../dev/testing/api';
 import {
-    buildTimestamp,
     buildWeather,
     setUpContent,
+    buildContentTimestamp,
 } from '../../../../../dev/testing/contentBuilders';
 import { setFontScale } from '../../../../../dev/testing/fontScale';
 import { renderDeviceApp } from '../../../../../dev/testing/renderDeviceApp';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
 import { MINUTE_MS } from '../../../lib/dateTime';
 import { WeatherScreen } from '../WeatherScreen';
+import { advanceTime } from '../../../../../dev/testing/interactions';
 
 async function advanceMinutes(minuteCount) {
     for (let index = 0; index < minuteCount; index += 1) {
-        await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
+        await advanceTime(MINUTE_MS);
     }
 }
 
@@ -69,14 +70,14 @@ test('WeatherScreen shows the other campuses when one has no reading', async () 
 });
 
 test('WeatherScreen labels a stale reading with its age', async () => {
-    stubApi('GET /weather', [buildWeather({ fetchedAt: buildTimestamp(-52) })]);
+    stubApi('GET /weather', [buildWeather({ fetchedAt: buildContentTimestamp(-52) })]);
     await renderWeather();
 
     expect(screen.getByText('Out of date · updated 52 min ago')).toBeOnTheScreen();
 });
 
 test('WeatherScreen refetches when the reading becomes 30 minutes old', async () => {
-    stubApi('GET /weather', [buildWeather({ fetchedAt: buildTimestamp(-27) })]);
+    stubApi('GET /weather', [buildWeather({ fetchedAt: buildContentTimestamp(-27) })]);
     await renderWeather();
     const requests = stubApi('GET /weather', [buildWeather({ tempC: 25 })]);
 
@@ -88,7 +89,9 @@ test('WeatherScreen refetches when the reading becomes 30 minutes old', async ()
 });
 
 test('WeatherScreen waits 5 minutes between requests while the answer stays stale', async () => {
-    const requests = stubApi('GET /weather', [buildWeather({ fetchedAt: buildTimestamp(-52) })]);
+    const requests = stubApi('GET /weather', [
+        buildWeather({ fetchedAt: buildContentTimestamp(-52) }),
+    ]);
     await renderWeather();
 
     await advanceMinutes(7);

@@ -4,7 +4,7 @@ import { useServerClockStore } from '../stores/serverClockStore';
 import { useServices } from './useServices';
 
 /** Returns a function that schedules a reminder notification whose `time` is on the server clock. */
-export function useScheduleNotification() {
+export function useReminderScheduler() {
     const { reminders: reminderService } = useServices();
     const clockOffsetMs = useServerClockStore(clock => clock.offsetMs);
 

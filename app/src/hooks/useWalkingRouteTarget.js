@@ -2,13 +2,14 @@ import { useMemo } from 'react';
 import { toBuildingEndpoint, toParkingLotEndpoint } from '../lib/routeEndpoints';
 import { useBuilding } from './useBuilding';
 import { useParkingLots } from './useParkingLots';
+import { findById } from '../lib/findById';
 
 /** Resolves a building or parking lot id to a route endpoint; `query` is the one that loads it. */
-export function useRouteTarget({ buildingId, parkingLotId }) {
+export function useWalkingRouteTarget({ buildingId, parkingLotId }) {
     const buildingQuery = useBuilding(buildingId);
     const parkingLotsQuery = useParkingLots();
     const building = buildingQuery.data;
-    const parkingLot = parkingLotsQuery.data?.find(lot => lot.id === parkingLotId);
+    const parkingLot = findById(parkingLotsQuery.data, parkingLotId);
 
     const endpoint = useMemo(
         () =>

@@ -5,10 +5,10 @@ import { getDistanceM, interpolateCoordinates } from '../lib/geometry';
 const FRAME_INTERVAL_MS = 50;
 
 // A longer move is a new position after a gap in the data, not a movement to animate.
-const MAX_GLIDE_DISTANCE_M = 400;
+const MAX_ANIMATED_DISTANCE_M = 400;
 
 /** Returns coordinates that move to each new `[lng, lat]` at constant speed over `durationMs`. */
-export function useGlidingCoordinates([lng, lat], durationMs) {
+export function useAnimatedCoordinates([lng, lat], durationMs) {
     const isMotionReduced = useReducedMotion();
     const [coordinates, setCoordinates] = useState([lng, lat]);
     const coordinatesRef = useRef(coordinates);
@@ -19,7 +19,8 @@ export function useGlidingCoordinates([lng, lat], durationMs) {
         if (distanceM === 0) {
             return undefined;
         }
-        const isAnimated = durationMs > 0 && !isMotionReduced && distanceM <= MAX_GLIDE_DISTANCE_M;
+        const isAnimated =
+            durationMs > 0 && !isMotionReduced && distanceM <= MAX_ANIMATED_DISTANCE_M;
         const startTime = performance.now();
         const intervalId = setInterval(() => {
             const fraction = isAnimated ? (performance.now() - startTime) / durationMs : 1;

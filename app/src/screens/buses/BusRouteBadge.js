@@ -7,7 +7,7 @@ import { COMPACT_MAX_FONT_SCALE, radii, spacing } from '../../theme/tokens';
 import { routeSummaryPropType } from './busPropTypes';
 
 /** Hidden from screen readers: the row or heading beside it names the route in full. */
-export function RouteBadge({ busRoute, isSmall = false }) {
+export function BusRouteBadge({ busRoute, isSmall = false }) {
     return (
         <View
             aria-hidden
@@ -26,7 +26,7 @@ export function RouteBadge({ busRoute, isSmall = false }) {
     );
 }
 
-RouteBadge.propTypes = {
+BusRouteBadge.propTypes = {
     busRoute: routeSummaryPropType.isRequired,
     isSmall: PropTypes.bool,
 };

@@ -2,13 +2,13 @@ import { useVehicles } from '../../hooks/useLiveBuses';
 import { getLiveStatus } from '../../lib/busStatus';
 import { formatCount } from '../../lib/text';
 import { busRoutePropType } from './busPropTypes';
-import { RouteBadge } from './RouteBadge';
+import { BusRouteBadge } from './BusRouteBadge';
 import { SheetHeading } from './SheetHeading';
 
-export function RouteHeading({ busRoute }) {
+export function BusRouteHeading({ busRoute }) {
     return (
         <SheetHeading
-            leading={<RouteBadge busRoute={busRoute} />}
+            leading={<BusRouteBadge busRoute={busRoute} />}
             title={busRoute.name}
             subtitle={formatCount(busRoute.stopIds.length, 'stop', 'stops')}
             status={getLiveStatus(useVehicles([busRoute], busRoute.id))}
@@ -16,6 +16,6 @@ export function RouteHeading({ busRoute }) {
     );
 }
 
-RouteHeading.propTypes = {
+BusRouteHeading.propTypes = {
     busRoute: busRoutePropType.isRequired,
 };

@@ -10,7 +10,7 @@ const ORIGIN_UPDATE_DISTANCE_M = 25;
  * Asks for the location permission, and returns the `coordinates` that a route from the user
  * starts at. Without them, `failure` is 'denied', 'unavailable', or null while still searching.
  */
-export function useRouteOrigin({ fix, isUnavailable }) {
+export function useWalkingRouteOrigin({ fix, isUnavailable }) {
     const { isGranted, requestPermission } = useLocationPermission();
     const [hasRequested, setHasRequested] = useState(false);
     const [coordinates, setCoordinates] = useState(null);

@@ -2,7 +2,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { offsetCoordinates } from '../../../../../dev/testing/mapBuilders';
 import { getDistanceM } from '../../../lib/geometry';
-import { GlidingMarker } from '../GlidingMarker';
+import { AnimatedMarker } from '../AnimatedMarker';
 
 const START = offsetCoordinates(0, 0);
 const Marker = props => <View testID="marker" {...props} />;
@@ -12,9 +12,9 @@ function startGlide(distanceM) {
     const Content = jest.fn(() => null);
     const content = <Content />;
     const buildMarker = coordinates => (
-        <GlidingMarker Marker={Marker} coordinates={coordinates} durationMs={10_000}>
+        <AnimatedMarker Marker={Marker} coordinates={coordinates} durationMs={10_000}>
             {content}
-        </GlidingMarker>
+        </AnimatedMarker>
     );
     render(buildMarker(START)).rerender(buildMarker(offsetCoordinates(distanceM, 0)));
     return Content;
@@ -27,7 +27,7 @@ function getDistanceAfter(elapsedMs) {
 
 beforeEach(() => jest.useFakeTimers());
 
-describe('GlidingMarker', () => {
+describe('AnimatedMarker', () => {
     it('is halfway after half of the duration', () => {
         startGlide(100);
         expect(getDistanceAfter(5000)).toBeCloseTo(50, 0);

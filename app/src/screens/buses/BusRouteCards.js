@@ -10,11 +10,11 @@ import { getLiveStatus } from '../../lib/busStatus';
 import { spacing } from '../../theme/tokens';
 import { busRoutePropType } from './busPropTypes';
 import { LiveStatusLine } from './LiveStatusLine';
-import { RouteBadge } from './RouteBadge';
-import { RouteThumbnail } from './RouteThumbnail';
+import { BusRouteBadge } from './BusRouteBadge';
+import { BusRouteThumbnail } from './BusRouteThumbnail';
 
 /** A card for each route, those with a bus on the road first. */
-export function RouteCards({ busRoutes }) {
+export function BusRouteCards({ busRoutes }) {
     const navigation = useNavigation();
     const isLargeText = useIsLargeText();
     const vehicleState = useVehicles(busRoutes);
@@ -31,13 +31,13 @@ export function RouteCards({ busRoutes }) {
                 onPress={() => navigation.navigate('BusRoute', { busRouteId: busRoute.id })}
                 style={styles.card}
             >
-                <RouteBadge busRoute={busRoute} />
+                <BusRouteBadge busRoute={busRoute} />
                 <View style={styles.text}>
                     <AppText variant="cardTitle">{busRoute.name}</AppText>
                     <LiveStatusLine status={status} />
                 </View>
                 {!isLargeText && (
-                    <RouteThumbnail
+                    <BusRouteThumbnail
                         busRoute={busRoute}
                         vehicles={vehicles ?? []}
                         isDelayed={status.kind === 'delayed'}
@@ -52,7 +52,7 @@ export function RouteCards({ busRoutes }) {
     );
 }
 
-RouteCards.propTypes = {
+BusRouteCards.propTypes = {
     busRoutes: PropTypes.arrayOf(busRoutePropType).isRequired,
 };
 

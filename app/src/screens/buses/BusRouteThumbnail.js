@@ -3,20 +3,21 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { createSquareProjection, listRoutePaths } from '../../lib/busNetwork';
+import { listBusRoutePaths } from '../../lib/busNetwork';
 import { toCoordinates } from '../../lib/geometry';
 import { radii } from '../../theme/tokens';
 import { useAppTheme } from '../../theme/useAppTheme';
 import { busRoutePropType, vehiclePropType } from './busPropTypes';
+import { createSquareProjection } from '../../lib/squareProjection';
 
 const SIZE = 64;
 const PADDING = 10;
 
 /** The outline of a route, with a dot for each vehicle. */
-export function RouteThumbnail({ busRoute, vehicles, isDelayed }) {
+export function BusRouteThumbnail({ busRoute, vehicles, isDelayed }) {
     const { colors } = useAppTheme();
     const { project, pathData } = useMemo(() => {
-        const paths = listRoutePaths(busRoute);
+        const paths = listBusRoutePaths(busRoute);
         const projectPoint = createSquareProjection(paths.flat(), SIZE, PADDING);
         const formatPoint = point => projectPoint(point).map(value => value.toFixed(1));
         return {
@@ -57,7 +58,7 @@ export function RouteThumbnail({ busRoute, vehicles, isDelayed }) {
     );
 }
 
-RouteThumbnail.propTypes = {
+BusRouteThumbnail.propTypes = {
     busRoute: busRoutePropType.isRequired,
     vehicles: PropTypes.arrayOf(vehiclePropType).isRequired,
     isDelayed: PropTypes.bool.isRequired,

@@ -2,15 +2,15 @@ import { useState } from 'react';
 import { buildWalkingRouteQuery } from '../api/walkingRouteQueries';
 import { USER_LOCATION_ENDPOINT } from '../lib/routeEndpoints';
 import { useApiClient } from './useApiClient';
-import { useRouteOrigin } from './useRouteOrigin';
+import { useWalkingRouteOrigin } from './useWalkingRouteOrigin';
 import { useScreenQuery } from './useScreenQuery';
 
 /**
  * Holds the two ends of a walk, at first the user's location and `target`, and the route between
  * them. No route is requested while `isPaused`.
  */
-export function useRoutePlan({ target, userLocation, isStepFree, isPaused }) {
-    const origin = useRouteOrigin(userLocation);
+export function useWalkingRoutePlan({ target, userLocation, isStepFree, isPaused }) {
+    const origin = useWalkingRouteOrigin(userLocation);
     const [chosenEndpoints, setChosenEndpoints] = useState({});
     const { start = USER_LOCATION_ENDPOINT, destination = target } = chosenEndpoints;
 
