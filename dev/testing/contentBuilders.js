@@ -1,6 +1,6 @@
 import { stubApi } from './api';
-import { buildTimestamp } from './timestamps';
 import { CAMPUSES } from './campuses';
+import { buildTimestamp } from './timestamps';
 
 /** Monday 11 January 2027, 9:40 AM on North Campus. */
 export const CONTENT_TEST_TIME = Date.parse('2027-01-11T15:40:00Z');

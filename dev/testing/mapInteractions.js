@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../fakes/createFakeServices';
-import { offsetCoordinates } from './mapBuilders';
 import { advanceTime } from './interactions';
+import { offsetCoordinates } from './mapBuilders';
 
 /** Returns fake services with a metric region and the given location permission. */
 export function createMapServices(permissionStatus = 'granted') {

@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
 import { buildAdvisory, buildAlert } from '../../dev/testing/alertBuilders';
-import { buildQueryStateScenarios } from '../support/scenarios';
 import { buildTimestamp } from '../../dev/testing/timestamps';
+import { buildQueryStateScenarios } from '../support/scenarios';
 
 const EMERGENCY = buildAlert({ expiresAt: buildTimestamp(7_200_000) });
 

@@ -1,7 +1,7 @@
 import { buildAlbumListQuery } from '../api/albumQueries';
+import { findById } from '../lib/findById';
 import { useApiClient } from './useApiClient';
 import { useScreenQuery } from './useScreenQuery';
-import { findById } from '../lib/findById';
 
 export function useAlbums() {
     return useScreenQuery(buildAlbumListQuery(useApiClient()));

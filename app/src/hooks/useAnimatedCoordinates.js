@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+
 import { getDistanceM, interpolateCoordinates } from '../lib/geometry';
 
 const FRAME_INTERVAL_MS = 50;

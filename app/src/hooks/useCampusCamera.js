@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
+
+import { findById } from '../lib/findById';
 import { toCoordinates } from '../lib/geometry';
 import { useCampuses } from './useCampuses';
-import { findById } from '../lib/findById';
 
 const CAMPUS_ZOOM = 15.6;
 

@@ -1,5 +1,5 @@
-import { useCampuses } from './useCampuses';
 import { findById } from '../lib/findById';
+import { useCampuses } from './useCampuses';
 
 /** Returns a function that names the campus of an alert or contact, where null means all. */
 export function useCampusLabel() {

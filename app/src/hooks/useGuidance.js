@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+
 import { advanceGuidance, startGuidance } from '../lib/guidance';
 import { useRecalculation } from './useRecalculation';
 

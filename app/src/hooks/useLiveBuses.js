@@ -7,12 +7,12 @@ import {
 } from '../api/busQueries';
 import { listUpcomingArrivals } from '../lib/busArrivals';
 import { getLiveStatus } from '../lib/busStatus';
+import { findById } from '../lib/findById';
+import { hasLastFetchFailed } from '../lib/queryState';
 import { useApiClient } from './useApiClient';
 import { useCurrentTime } from './useCurrentTime';
 import { useIsOnline } from './useIsOnline';
 import { useScreenQuery } from './useScreenQuery';
-import { findById } from '../lib/findById';
-import { hasLastFetchFailed } from '../lib/queryState';
 
 const CLOCK_INTERVAL_MS = 5000;
 

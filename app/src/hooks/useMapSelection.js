@@ -1,9 +1,10 @@
 import { useMemo } from 'react';
+
+import { findById } from '../lib/findById';
 import { useBuilding } from './useBuilding';
 import { useMapPreferences } from './useMapPreferences';
 import { useParkingLots } from './useParkingLots';
 import { useSelectedCampusId } from './useSelectedCampusId';
-import { findById } from '../lib/findById';
 
 /** Resolves the selected building or parking lot. The map shows that item's campus, if any. */
 export function useMapSelection({ buildingId, parkingLotId }) {

@@ -1,6 +1,6 @@
+import { findById } from '../lib/findById';
 import { useCampuses } from './useCampuses';
 import { useSelectedCampusId } from './useSelectedCampusId';
-import { findById } from '../lib/findById';
 
 /** Returns a function from a campus id to its name, or to undefined for the selected campus. */
 export function useOtherCampusName() {

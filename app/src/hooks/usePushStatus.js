@@ -1,9 +1,9 @@
 import { isRegistrationCurrent } from '../lib/deviceRegistration';
+import { hasLastFetchFailed } from '../lib/queryState';
 import { useDeviceRegistrationStore } from '../stores/deviceRegistrationStore';
 import { useSettingsStore } from '../stores/settingsStore';
 import { useDeviceRegistrationQuery } from './useDeviceRegistrationQuery';
 import { usePushPermission } from './usePushPermission';
-import { hasLastFetchFailed } from '../lib/queryState';
 
 /**
  * `problem` says why emergency notifications cannot arrive: "undetermined" or "denied" (the

@@ -1,6 +1,6 @@
+import { findById } from '../lib/findById';
 import { useCampuses } from './useCampuses';
 import { useSelectedCampusId } from './useSelectedCampusId';
-import { findById } from '../lib/findById';
 
 /** Returns the selected campus, or undefined until the campus list has loaded. */
 export function useSelectedCampus() {

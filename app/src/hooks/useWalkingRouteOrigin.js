@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+
 import { getDistanceM } from '../lib/geometry';
 import { isFixAccurate } from '../lib/locationFixes';
 import { useLocationPermission } from './useLocationPermission';

@@ -1,9 +1,10 @@
 import { useState } from 'react';
+
 import { buildWalkingRouteQuery } from '../api/walkingRouteQueries';
 import { USER_LOCATION_ENDPOINT } from '../lib/routeEndpoints';
 import { useApiClient } from './useApiClient';
-import { useWalkingRouteOrigin } from './useWalkingRouteOrigin';
 import { useScreenQuery } from './useScreenQuery';
+import { useWalkingRouteOrigin } from './useWalkingRouteOrigin';
 
 /**
  * Holds the two ends of a walk, at first the user's location and `target`, and the route between

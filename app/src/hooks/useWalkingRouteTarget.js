@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
+
+import { findById } from '../lib/findById';
 import { toBuildingEndpoint, toParkingLotEndpoint } from '../lib/routeEndpoints';
 import { useBuilding } from './useBuilding';
 import { useParkingLots } from './useParkingLots';
-import { findById } from '../lib/findById';
 
 /** Resolves a building or parking lot id to a route endpoint; `query` is the one that loads it. */
 export function useWalkingRouteTarget({ buildingId, parkingLotId }) {

@@ -2,12 +2,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { stubApi, stubApiError, stubApiOffline, stubApiPending } from '../../../../dev/testing/api';
+import { CAMPUSES } from '../../../../dev/testing/campuses';
 import { setUpContent } from '../../../../dev/testing/contentBuilders';
+import { advanceTime } from '../../../../dev/testing/interactions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { useCampuses } from '../../hooks/useCampuses';
 import { QueryContent } from '../QueryContent';
-import { CAMPUSES } from '../../../../dev/testing/campuses';
-import { advanceTime } from '../../../../dev/testing/interactions';
 
 const OFFLINE_BAR = "You're offline. Showing saved information.";
 const ERROR_BAR = "Couldn't refresh. Showing saved information.";

@@ -1,13 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { advanceTime } from '../../../../dev/testing/interactions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { Button } from '../Button';
 import { SearchField } from '../SearchField';
 import { SwitchRow } from '../SwitchRow';
 import { TextField } from '../TextField';
 import { useToast } from '../ToastProvider';
-import { advanceTime } from '../../../../dev/testing/interactions';
 
 function SaveButton() {
     const showToast = useToast();

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { createFakeServices } from '../../../../dev/fakes/createFakeServices';
 import { stubApi, stubApiError, stubApiOffline, stubApiPending } from '../../../../dev/testing/api';
 import { buildAuthSession } from '../../../../dev/testing/authSession';
+import { advanceTime } from '../../../../dev/testing/interactions';
 import { renderAppHook } from '../../../../dev/testing/renderAppHook';
 import { REQUEST_TIMEOUT_MS } from '../../api/apiClient';
 import { buildPrivateQueryKey } from '../../api/privateQueries';
@@ -12,7 +13,6 @@ import { useApiClient } from '../useApiClient';
 import { useAuthSession } from '../useAuthSession';
 import { useScreenQuery } from '../useScreenQuery';
 import { useSignInRedirect } from '../useSignInRedirect';
-import { advanceTime } from '../../../../dev/testing/interactions';
 
 const authSession = buildAuthSession();
 

@@ -3,11 +3,11 @@ import { act, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../../../../dev/fakes/createFakeServices';
 import { stubApi, stubApiError } from '../../../../dev/testing/api';
 import { buildEvent, setUpContent } from '../../../../dev/testing/contentBuilders';
+import { advanceTime } from '../../../../dev/testing/interactions';
 import { renderAppHook } from '../../../../dev/testing/renderAppHook';
 import { buildReminder, buildReminderNotification } from '../../lib/reminders';
 import { useReminderStore } from '../../stores/reminderStore';
 import { useReminderLifecycle } from '../useReminderLifecycle';
-import { advanceTime } from '../../../../dev/testing/interactions';
 
 const savedReminder = buildReminder(buildEvent(), 30);
 const savedNotification = buildReminderNotification(savedReminder);

@@ -1,6 +1,6 @@
 import { findNearbyStops } from '../busNetwork';
-import { createSquareProjection } from '../squareProjection';
 import { buildBusRouteShapes } from '../busOverlay';
+import { createSquareProjection } from '../squareProjection';
 
 const buildStop = (id, lat) => ({ id, lat, lng: 0 });
 const buildRoute = (id, stopIds) => ({ id, stopIds, color: id, path: [], branchPaths: [] });

@@ -1,3 +1,4 @@
+import { CAMPUSES } from '../../../../dev/testing/campuses';
 import { buildEvent, CONTENT_TEST_TIME } from '../../../../dev/testing/contentBuilders';
 import { getCampusTimeZone } from '../campuses';
 import {
@@ -6,7 +7,6 @@ import {
     formatEventStatus,
     getEventTimeLines,
 } from '../events';
-import { CAMPUSES } from '../../../../dev/testing/campuses';
 
 const CHICAGO = 'America/Chicago';
 

@@ -1,7 +1,7 @@
 import {
+    buildContentTimestamp,
     buildEvent,
     CONTENT_TEST_TIME,
-    buildContentTimestamp,
 } from '../../../../dev/testing/contentBuilders';
 import {
     buildReminder,

@@ -1,7 +1,7 @@
 import {
+    buildContentTimestamp,
     buildWeather,
     CONTENT_TEST_TIME,
-    buildContentTimestamp,
 } from '../../../../dev/testing/contentBuilders';
 import { MINUTE_MS } from '../dateTime';
 import { getWeatherRefetchDelayMs, isWeatherStale, selectUpcomingHours } from '../weatherFreshness';

@@ -9,9 +9,9 @@ import { useVehicles } from '../../hooks/useLiveBuses';
 import { getLiveStatus } from '../../lib/busStatus';
 import { spacing } from '../../theme/tokens';
 import { busRoutePropType } from './busPropTypes';
-import { LiveStatusLine } from './LiveStatusLine';
 import { BusRouteBadge } from './BusRouteBadge';
 import { BusRouteThumbnail } from './BusRouteThumbnail';
+import { LiveStatusLine } from './LiveStatusLine';
 
 /** A card for each route, those with a bus on the road first. */
 export function BusRouteCards({ busRoutes }) {

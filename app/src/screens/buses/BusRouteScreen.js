@@ -3,12 +3,12 @@ import { useMemo } from 'react';
 
 import { SectionHeader } from '../../components/SectionHeader';
 import { useBusNetwork } from '../../hooks/useBusNetwork';
-import { listBusRoutePaths, listBusRouteStops, listBusRoutesAtStop } from '../../lib/busNetwork';
+import { listBusRoutePaths, listBusRoutesAtStop, listBusRouteStops } from '../../lib/busNetwork';
+import { findById } from '../../lib/findById';
 import { BusMapLayout } from './BusMapLayout';
 import { BusRouteHeading } from './BusRouteHeading';
 import { StopArrivals } from './StopArrivals';
 import { StopTimeline } from './StopTimeline';
-import { findById } from '../../lib/findById';
 
 export function BusRouteScreen() {
     const navigation = useNavigation();

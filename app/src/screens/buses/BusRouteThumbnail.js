@@ -5,10 +5,10 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { listBusRoutePaths } from '../../lib/busNetwork';
 import { toCoordinates } from '../../lib/geometry';
+import { createSquareProjection } from '../../lib/squareProjection';
 import { radii } from '../../theme/tokens';
 import { useAppTheme } from '../../theme/useAppTheme';
 import { busRoutePropType, vehiclePropType } from './busPropTypes';
-import { createSquareProjection } from '../../lib/squareProjection';
 
 const SIZE = 64;
 const PADDING = 10;

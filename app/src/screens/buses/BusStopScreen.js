@@ -6,12 +6,12 @@ import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useBusNetwork } from '../../hooks/useBusNetwork';
 import { listBusRoutesAtStop } from '../../lib/busNetwork';
+import { findById } from '../../lib/findById';
 import { toCoordinates } from '../../lib/geometry';
 import { formatCount } from '../../lib/text';
 import { BusMapLayout } from './BusMapLayout';
 import { BusRouteBadge } from './BusRouteBadge';
 import { StopArrivals } from './StopArrivals';
-import { findById } from '../../lib/findById';
 
 // Wide enough to show a bus a few minutes away.
 const STOP_ZOOM = 15.3;

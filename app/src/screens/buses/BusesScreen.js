@@ -8,8 +8,8 @@ import { useCampusBusRoutes } from '../../hooks/useBusNetwork';
 import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
 import { useSelectedCampusId } from '../../hooks/useSelectedCampusId';
 import { CampusChip } from '../campuses/CampusChip';
-import { NearbyStopsSection } from './NearbyStopsSection';
 import { BusRouteCards } from './BusRouteCards';
+import { NearbyStopsSection } from './NearbyStopsSection';
 import { StarredStopsSection } from './StarredStopsSection';
 
 const STAR_HINT = (

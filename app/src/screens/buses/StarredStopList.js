@@ -10,8 +10,8 @@ import { useToast } from '../../components/ToastProvider';
 import { useBusNetwork } from '../../hooks/useBusNetwork';
 import { useRefetchActiveQueries } from '../../hooks/useRefetchActiveQueries';
 import { useStarredStops } from '../../hooks/useStarredStops';
-import { StopRow } from './StopRow';
 import { findById } from '../../lib/findById';
+import { StopRow } from './StopRow';
 
 export function StarredStopList() {
     const navigation = useNavigation();

@@ -4,8 +4,8 @@ import { RowGroup } from '../../components/RowGroup';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useBusNetwork } from '../../hooks/useBusNetwork';
 import { useStarredStops } from '../../hooks/useStarredStops';
-import { StopRow } from './StopRow';
 import { findById } from '../../lib/findById';
+import { StopRow } from './StopRow';
 
 /** The campus's starred stops with their arrivals, on Home and the Buses tab. */
 export function StarredStopsSection({ campusId, empty = null }) {

@@ -12,8 +12,8 @@ import { formatLaterArrivals, formatSpokenEta } from '../../lib/busArrivals';
 import { listBusRoutesAtStop } from '../../lib/busNetwork';
 import { joinDetails } from '../../lib/text';
 import { networkPropType, stopPropType } from './busPropTypes';
-import { EtaText } from './EtaText';
 import { BusRouteBadge } from './BusRouteBadge';
+import { EtaText } from './EtaText';
 
 /** A stop with its next arrivals. The badge is that of the first bus to arrive. */
 export function StopRow({ network, stop, detail, action }) {

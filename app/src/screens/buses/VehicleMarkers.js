@@ -2,11 +2,11 @@ import PropTypes from 'prop-types';
 
 import { useVehicles } from '../../hooks/useLiveBuses';
 import { BUS_POLL_INTERVAL_MS, isPositionStale } from '../../lib/busStatus';
+import { findById } from '../../lib/findById';
 import { toCoordinates } from '../../lib/geometry';
 import { AnimatedMarker } from '../map/AnimatedMarker';
 import { busRoutePropType } from './busPropTypes';
 import { VehicleIcon } from './VehicleIcon';
-import { findById } from '../../lib/findById';
 
 /** Polls for the vehicles itself, so that a poll does not render the map around it. */
 export function VehicleMarkers({ Marker, busRoutes }) {

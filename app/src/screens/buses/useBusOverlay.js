@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import { VehicleMarkers } from './VehicleMarkers';
 import { buildBusRouteShapes } from '../../lib/busOverlay';
+import { VehicleMarkers } from './VehicleMarkers';
 
 /** Returns the map overlay of `busRoutes`, which must be memoized, or null if there are none. */
 export function useBusOverlay({ network, busRoutes, selectedStopId, onStopPress }) {

@@ -2,13 +2,14 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { useDirectionsMap } from '../../hooks/useDirectionsMap';
 import { useGuidance } from '../../hooks/useGuidance';
 import { useMapSelection } from '../../hooks/useMapSelection';
-import { useWalkingRoutePlan } from '../../hooks/useWalkingRoutePlan';
-import { useWalkingRouteTarget } from '../../hooks/useWalkingRouteTarget';
 import { useStepFreeChoice } from '../../hooks/useStepFreeChoice';
 import { useUserLocation } from '../../hooks/useUserLocation';
+import { useWalkingRoutePlan } from '../../hooks/useWalkingRoutePlan';
+import { useWalkingRouteTarget } from '../../hooks/useWalkingRouteTarget';
 import { getDisplayedCoordinates } from '../../lib/routeOverlay';
 import { CampusMapView } from '../map/CampusMapView';
 import { DetailSheet } from '../map/DetailSheet';

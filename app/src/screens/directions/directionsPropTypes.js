@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+
 import { queryPropType } from '../../components/propTypes';
 import { coordinatesPropType } from '../map/mapPropTypes';
 

@@ -10,12 +10,12 @@ import { useCampuses } from '../../hooks/useCampuses';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { getCampusTimeZone } from '../../lib/campuses';
 import { describeEventSchedule, formatEventStatus } from '../../lib/events';
+import { findById } from '../../lib/findById';
 import { radii, spacing } from '../../theme/tokens';
 import { useAppTheme } from '../../theme/useAppTheme';
 import { DirectionsButton } from '../directions/DirectionsButton';
 import { eventPropType } from './eventPropType';
 import { ReminderControls } from './ReminderControls';
-import { findById } from '../../lib/findById';
 
 export function EventSummary({ event }) {
     const { colors } = useAppTheme();

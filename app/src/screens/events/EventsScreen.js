@@ -12,9 +12,9 @@ import { useEvents } from '../../hooks/useEvents';
 import { useSelectedCampusId } from '../../hooks/useSelectedCampusId';
 import { getCampusTimeZone, sortSelectedCampusFirst } from '../../lib/campuses';
 import { buildEventRows } from '../../lib/events';
+import { findById } from '../../lib/findById';
 import { spacing } from '../../theme/tokens';
 import { EventRow } from './EventRow';
-import { findById } from '../../lib/findById';
 
 export function EventsScreen() {
     const { data: campuses = [] } = useCampuses();

@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+
 import { useAnimatedCoordinates } from '../../hooks/useAnimatedCoordinates';
 import { coordinatesPropType } from './mapPropTypes';
 

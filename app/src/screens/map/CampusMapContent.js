@@ -1,6 +1,7 @@
 import PropTypes from 'prop-types';
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
+
 import { useBuildings } from '../../hooks/useBuildings';
 import { useCampusLayer } from '../../hooks/useCampusLayer';
 import { useIsOnline } from '../../hooks/useIsOnline';

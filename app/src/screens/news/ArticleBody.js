@@ -8,10 +8,10 @@ import { useCampuses } from '../../hooks/useCampuses';
 import { useSelectedCampusId } from '../../hooks/useSelectedCampusId';
 import { getCampusTimeZone } from '../../lib/campuses';
 import { formatLongDate } from '../../lib/dateTime';
+import { findById } from '../../lib/findById';
 import { joinDetails } from '../../lib/text';
 import { radii, spacing } from '../../theme/tokens';
 import { articlePropType } from './articlePropType';
-import { findById } from '../../lib/findById';
 
 export function ArticleBody({ article }) {
     const { data: campuses } = useCampuses();

@@ -1,9 +1,10 @@
 import PropTypes from 'prop-types';
+
 import { QueryStatusBar } from '../../components/QueryStatusBar';
 import { useParkingLots } from '../../hooks/useParkingLots';
+import { findById } from '../../lib/findById';
 import { MissingDetail } from '../map/MissingDetail';
 import { ParkingLotSummary } from './ParkingLotSummary';
-import { findById } from '../../lib/findById';
 
 export function ParkingLotDetail({ parkingLotId, closeButton }) {
     const query = useParkingLots();

@@ -14,10 +14,10 @@ import {
     formatCourseSection,
     formatMeetingPattern,
 } from '../../lib/classSessionText';
+import { findById } from '../../lib/findById';
 import { DirectionsButton } from '../directions/DirectionsButton';
 import { InstructorSection } from './InstructorSection';
 import { classSessionPropType } from './propTypes';
-import { findById } from '../../lib/findById';
 
 export function ClassSheet({ classSession, cancelledDateKey, onClose }) {
     const navigation = useNavigation();

@@ -14,12 +14,12 @@ import {
     formatLeaveBy,
     formatMeetingStart,
 } from '../../lib/classSessionText';
+import { findById } from '../../lib/findById';
 import { joinDetails } from '../../lib/text';
 import { spacing } from '../../theme/tokens';
 import { DirectionsButton } from '../directions/DirectionsButton';
 import { ClassSheet } from './ClassSheet';
 import { meetingPropType } from './propTypes';
-import { findById } from '../../lib/findById';
 
 export function NextMeetingCard({ meeting, currentTime }) {
     const [isSheetOpen, setIsSheetOpen] = useState(false);

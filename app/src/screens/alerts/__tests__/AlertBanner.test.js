@@ -3,11 +3,11 @@ import { HttpResponse } from 'msw';
 
 import { buildAdvisory, buildAlert } from '../../../../../dev/testing/alertBuilders';
 import { stubApi } from '../../../../../dev/testing/api';
+import { CAMPUSES } from '../../../../../dev/testing/campuses';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
+import { buildTimestamp } from '../../../../../dev/testing/timestamps';
 import { lightColors } from '../../../theme/colors';
 import { AlertBanner } from '../AlertBanner';
-import { buildTimestamp } from '../../../../../dev/testing/timestamps';
-import { CAMPUSES } from '../../../../../dev/testing/campuses';
 
 async function renderBanner(reply) {
     stubApi('GET /campuses', CAMPUSES);

@@ -2,10 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildAdvisory, buildAlert } from '../../../../../dev/testing/alertBuilders';
 import { stubApi, stubApiError, stubApiOffline } from '../../../../../dev/testing/api';
+import { CAMPUSES } from '../../../../../dev/testing/campuses';
 import { setFontScale } from '../../../../../dev/testing/fontScale';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
 import { AlertScreen } from '../AlertScreen';
-import { CAMPUSES } from '../../../../../dev/testing/campuses';
 
 function renderAlertScreen(alertId = 'gas-leak') {
     stubApi('GET /campuses', CAMPUSES);

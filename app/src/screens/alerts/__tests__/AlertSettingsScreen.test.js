@@ -2,10 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ALERT_CATEGORIES } from '../../../../../dev/testing/alertBuilders';
 import { stubApi } from '../../../../../dev/testing/api';
+import { CAMPUSES } from '../../../../../dev/testing/campuses';
 import { setFontScale } from '../../../../../dev/testing/fontScale';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
 import { AlertSettingsScreen } from '../AlertSettingsScreen';
-import { CAMPUSES } from '../../../../../dev/testing/campuses';
 
 test('AlertSettingsScreen turns a category on at 200% text size', async () => {
     setFontScale(2);

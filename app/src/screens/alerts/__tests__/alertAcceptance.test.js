@@ -3,17 +3,17 @@ import * as Linking from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import bundledContent from '../../../../assets/emergency.json';
 import {
     ALERT_CATEGORIES,
     buildAlert,
     buildPushData,
 } from '../../../../../dev/testing/alertBuilders';
 import { stubApi } from '../../../../../dev/testing/api';
+import { CAMPUSES } from '../../../../../dev/testing/campuses';
 import { setDeviceOnline } from '../../../../../dev/testing/nativeMocks/netInfo';
 import { renderDeviceApp } from '../../../../../dev/testing/renderDeviceApp';
 import { buildTimestamp } from '../../../../../dev/testing/timestamps';
-import { CAMPUSES } from '../../../../../dev/testing/campuses';
+import bundledContent from '../../../../assets/emergency.json';
 
 function buildNotification(alert) {
     return { request: { content: { data: buildPushData(alert) } } };

@@ -4,11 +4,11 @@ import { createFakeServices } from '../../../../../dev/fakes/createFakeServices'
 import { ALERT_CATEGORIES } from '../../../../../dev/testing/alertBuilders';
 import { stubApi, stubApiError } from '../../../../../dev/testing/api';
 import { setAppState } from '../../../../../dev/testing/appState';
+import { CAMPUSES } from '../../../../../dev/testing/campuses';
 import { renderApp } from '../../../../../dev/testing/renderApp';
 import { renderAppHook } from '../../../../../dev/testing/renderAppHook';
 import { useDeviceSync } from '../../../hooks/useDeviceSync';
 import { DAY_MS } from '../../../lib/dateTime';
-import { CAMPUSES } from '../../../../../dev/testing/campuses';
 
 const SETTINGS_URL = 'campusguide://settings/alerts';
 const NORTH_ADVISORIES = { campusId: 'north', categories: ['safety', 'weather'] };

@@ -11,10 +11,10 @@ import {
 import { buildAuthSession } from '../../../../../dev/testing/authSession';
 import { buildStudent } from '../../../../../dev/testing/directoryBuilders';
 import { setFontScale } from '../../../../../dev/testing/fontScale';
+import { pressButton } from '../../../../../dev/testing/interactions';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
 import { ACCESS_TOKEN_KEY } from '../../../stores/authSessionStore';
 import { SignInScreen } from '../SignInScreen';
-import { pressButton } from '../../../../../dev/testing/interactions';
 
 const EMAIL = 'maya@larkspur.example';
 const CODE = '12345678';

@@ -1,15 +1,16 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+
 import { stubApi, stubApiError } from '../../../../../dev/testing/api';
+import { setFontScale } from '../../../../../dev/testing/fontScale';
+import { pressControl } from '../../../../../dev/testing/interactions';
 import {
     buildBuilding,
     buildWalkingRoute,
     stubMapApi,
 } from '../../../../../dev/testing/mapBuilders';
-import { setFontScale } from '../../../../../dev/testing/fontScale';
 import { createMapServices } from '../../../../../dev/testing/mapInteractions';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
 import { BuildingScreen } from '../BuildingScreen';
-import { pressControl } from '../../../../../dev/testing/interactions';
 
 function renderBuilding({ buildingId = 'north-lib', ...options } = {}) {
     return renderScreen(BuildingScreen, { params: { buildingId }, ...options });

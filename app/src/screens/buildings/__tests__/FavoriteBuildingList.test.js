@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
+
 import { stubApiOffline } from '../../../../../dev/testing/api';
+import { pressControl } from '../../../../../dev/testing/interactions';
 import { buildBuilding, stubMapApi } from '../../../../../dev/testing/mapBuilders';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
 import { FavoriteBuildingList } from '../FavoriteBuildingList';
-import { pressControl } from '../../../../../dev/testing/interactions';
 
 function renderFavorite(buildingId, name) {
     const favoriteBuildings = [{ buildingId, name, addedAt: '2027-01-01T00:00:00Z' }];

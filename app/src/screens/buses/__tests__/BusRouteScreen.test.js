@@ -9,11 +9,11 @@ import {
     stubBusApi,
 } from '../../../../../dev/testing/busBuilders';
 import { setFontScale } from '../../../../../dev/testing/fontScale';
+import { advanceTime } from '../../../../../dev/testing/interactions';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
+import { buildTimestamp } from '../../../../../dev/testing/timestamps';
 import { BUS_POLL_INTERVAL_MS } from '../../../lib/busStatus';
 import { BusRouteScreen } from '../BusRouteScreen';
-import { buildTimestamp } from '../../../../../dev/testing/timestamps';
-import { advanceTime } from '../../../../../dev/testing/interactions';
 
 const ROUTE_PARAMS = { busRouteId: 'north:blue' };
 const STOP_PARAMS = { ...ROUTE_PARAMS, stopId: 'north:library' };
@@ -45,7 +45,7 @@ test("BusRouteScreen draws a vehicle in the route's color, along its heading", a
     expect(screen.getByTestId('vehicle-pointer')).toHaveStyle({ transform: [{ rotate: '90deg' }] });
 });
 
-test('BusRouteScreen glides a vehicle toward the position of the next poll', async () => {
+test('BusRouteScreen animates a vehicle toward the position of the next poll', async () => {
     await renderLiveRoute();
     stubBusApi({ vehicles: [buildVehicle({ lng: -96.452, heading: 91 })] });
     await advanceTime(BUS_POLL_INTERVAL_MS);
@@ -133,7 +133,7 @@ test.each([
 
 test('BusRouteScreen shows when a bus on a layover leaves', async () => {
     stubBusApi({
-        arrivals: [buildArrival({ etaMinutes: 0, departsAt: buildTimestamp(600 * 1000) })],
+        arrivals: [buildArrival({ etaMinutes: 0, departsAt: buildTimestamp(600_000) })],
     });
 
     await renderLiveRoute(STOP_PARAMS);

@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { stubApiError } from '../../../../../dev/testing/api';
 import { buildVehicle, stubBusApi } from '../../../../../dev/testing/busBuilders';
+import { pressControl } from '../../../../../dev/testing/interactions';
 import { stubMapApi } from '../../../../../dev/testing/mapBuilders';
 import { advanceSeconds, getMap, getMapFeatures } from '../../../../../dev/testing/mapInteractions';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
 import { MapScreen } from '../../map/MapScreen';
-import { pressControl } from '../../../../../dev/testing/interactions';
 
 async function showLiveBuses() {
     await renderScreen(MapScreen);

@@ -1,6 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+
 import { stubApi, stubApiError } from '../../../../../dev/testing/api';
+import { setFontScale } from '../../../../../dev/testing/fontScale';
+import { pressControl } from '../../../../../dev/testing/interactions';
 import {
     buildWalkingRoute,
     offsetCoordinates,
@@ -12,10 +15,8 @@ import {
     getMap,
     moveUser,
 } from '../../../../../dev/testing/mapInteractions';
-import { setFontScale } from '../../../../../dev/testing/fontScale';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
 import { DirectionsScreen } from '../DirectionsScreen';
-import { pressControl } from '../../../../../dev/testing/interactions';
 
 const OFF_ROUTE_OFFSET_M = [-50, 0];
 const NEW_ROUTE = buildWalkingRoute({

@@ -1,5 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
+
 import { stubApi, stubApiError } from '../../../../../dev/testing/api';
+import { setFontScale } from '../../../../../dev/testing/fontScale';
+import { pressControl } from '../../../../../dev/testing/interactions';
 import {
     buildWalkingRoute,
     offsetCoordinates,
@@ -11,10 +14,8 @@ import {
     getMapFeatures,
     moveUser,
 } from '../../../../../dev/testing/mapInteractions';
-import { setFontScale } from '../../../../../dev/testing/fontScale';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
 import { DirectionsScreen } from '../DirectionsScreen';
-import { pressControl } from '../../../../../dev/testing/interactions';
 
 const STEP_FREE_STORES = { mapPreferences: { isStepFree: true } };
 const findRoute = () => screen.findByText('Turn right onto Library Lane');

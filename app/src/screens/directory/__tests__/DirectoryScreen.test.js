@@ -14,11 +14,11 @@ import {
     buildStudent,
 } from '../../../../../dev/testing/directoryBuilders';
 import { setFontScale } from '../../../../../dev/testing/fontScale';
+import { advanceTime } from '../../../../../dev/testing/interactions';
 import { renderDeviceApp } from '../../../../../dev/testing/renderDeviceApp';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
 import { SEARCH_DEBOUNCE_MS } from '../../../hooks/usePeopleSearch';
 import { DirectoryScreen } from '../DirectoryScreen';
-import { advanceTime } from '../../../../../dev/testing/interactions';
 
 const person = buildPerson();
 const buildResult = (...items) => ({ items, hasMore: false });

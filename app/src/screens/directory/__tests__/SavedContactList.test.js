@@ -6,9 +6,9 @@ import {
     buildSavedContact,
     buildSavedContactStores,
 } from '../../../../../dev/testing/directoryBuilders';
+import { pressButton } from '../../../../../dev/testing/interactions';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
 import { SavedContactList } from '../SavedContactList';
-import { pressButton } from '../../../../../dev/testing/interactions';
 
 const person = buildPerson();
 const stores = buildSavedContactStores(buildSavedContact({ note: 'Transcripts' }));

@@ -5,8 +5,8 @@ import { buildAdvisory, buildAlert } from '../../../../../dev/testing/alertBuild
 import { stubApi, stubApiError, stubApiOffline } from '../../../../../dev/testing/api';
 import { setFontScale } from '../../../../../dev/testing/fontScale';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
-import { EmergencyScreen } from '../EmergencyScreen';
 import { buildTimestamp } from '../../../../../dev/testing/timestamps';
+import { EmergencyScreen } from '../EmergencyScreen';
 
 const EMERGENCY_CONTENT = {
     checklistItems: [

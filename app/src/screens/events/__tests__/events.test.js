@@ -2,16 +2,16 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { stubApi, stubApiError } from '../../../../../dev/testing/api';
 import {
+    buildContentTimestamp,
     buildEvent,
     buildPage,
     setUpContent,
-    buildContentTimestamp,
 } from '../../../../../dev/testing/contentBuilders';
 import { setFontScale } from '../../../../../dev/testing/fontScale';
+import { advanceTime } from '../../../../../dev/testing/interactions';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
 import { EventScreen } from '../EventScreen';
 import { EventsScreen } from '../EventsScreen';
-import { advanceTime } from '../../../../../dev/testing/interactions';
 
 const params = { eventId: 'club-fair' };
 

@@ -5,9 +5,9 @@ import * as Notifications from 'expo-notifications';
 import { createFakeServices } from '../../../../../dev/fakes/createFakeServices';
 import { stubApi } from '../../../../../dev/testing/api';
 import {
+    buildContentTimestamp,
     buildEvent,
     setUpContent,
-    buildContentTimestamp,
 } from '../../../../../dev/testing/contentBuilders';
 import { renderDeviceApp } from '../../../../../dev/testing/renderDeviceApp';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';

@@ -1,5 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
+
 import { offsetCoordinates } from '../../../../../dev/testing/mapBuilders';
 import { getDistanceM } from '../../../lib/geometry';
 import { AnimatedMarker } from '../AnimatedMarker';
@@ -8,7 +9,7 @@ const START = offsetCoordinates(0, 0);
 const Marker = props => <View testID="marker" {...props} />;
 
 /** Renders a marker at START, then sends it `distanceM` east over 10 s. */
-function startGlide(distanceM) {
+function startAnimation(distanceM) {
     const Content = jest.fn(() => null);
     const content = <Content />;
     const buildMarker = coordinates => (
@@ -29,22 +30,22 @@ beforeEach(() => jest.useFakeTimers());
 
 describe('AnimatedMarker', () => {
     it('is halfway after half of the duration', () => {
-        startGlide(100);
+        startAnimation(100);
         expect(getDistanceAfter(5000)).toBeCloseTo(50, 0);
     });
 
     it('stops at the new coordinates', () => {
-        startGlide(100);
+        startAnimation(100);
         expect(getDistanceAfter(20_000)).toBeCloseTo(100, 0);
     });
 
     it('jumps over a long distance', () => {
-        startGlide(1000);
+        startAnimation(1000);
         expect(getDistanceAfter(100)).toBeCloseTo(1000, 0);
     });
 
-    it('does not render its content again while gliding', () => {
-        const Content = startGlide(100);
+    it('does not render its content again during the animation', () => {
+        const Content = startAnimation(100);
         getDistanceAfter(5000);
         expect(Content).toHaveBeenCalledTimes(1);
     });

@@ -1,7 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
 import { stubApiError, stubApiPending } from '../../../../../dev/testing/api';
 import { setAppState } from '../../../../../dev/testing/appState';
 import { setFontScale } from '../../../../../dev/testing/fontScale';
+import { pressControl } from '../../../../../dev/testing/interactions';
 import { offsetCoordinates, stubMapApi } from '../../../../../dev/testing/mapBuilders';
 import {
     advanceSeconds,
@@ -13,7 +15,6 @@ import {
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
 import { getDistanceM } from '../../../lib/geometry';
 import { MapScreen } from '../MapScreen';
-import { pressControl } from '../../../../../dev/testing/interactions';
 
 const getPinNames = () => getMapFeatures('pins').map(pin => pin.properties.name);
 const getCameraDistanceM = coordinates => getDistanceM(getMap().props.viewport.center, coordinates);

@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import * as Speech from 'expo-speech';
+
 import { stubApi } from '../../../../../dev/testing/api';
+import { pressControl } from '../../../../../dev/testing/interactions';
 import {
     buildWalkingRoute,
     offsetCoordinates,
@@ -9,7 +11,6 @@ import {
 } from '../../../../../dev/testing/mapBuilders';
 import { advanceSeconds } from '../../../../../dev/testing/mapInteractions';
 import { renderDeviceApp } from '../../../../../dev/testing/renderDeviceApp';
-import { pressControl } from '../../../../../dev/testing/interactions';
 
 function buildDeviceLocation(offsetM) {
     const [longitude, latitude] = offsetCoordinates(...offsetM);

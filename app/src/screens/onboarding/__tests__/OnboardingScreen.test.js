@@ -3,8 +3,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../../../dev/fakes/createFakeServices';
 import { setUpContent } from '../../../../../dev/testing/contentBuilders';
 import { setFontScale } from '../../../../../dev/testing/fontScale';
-import { renderApp } from '../../../../../dev/testing/renderApp';
 import { pressControl } from '../../../../../dev/testing/interactions';
+import { renderApp } from '../../../../../dev/testing/renderApp';
 
 async function launchOffline() {
     const services = createFakeServices();

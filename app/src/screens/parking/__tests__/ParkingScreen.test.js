@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
+
 import { stubApi, stubApiError } from '../../../../../dev/testing/api';
+import { CAMPUSES } from '../../../../../dev/testing/campuses';
 import { setFontScale } from '../../../../../dev/testing/fontScale';
+import { pressControl } from '../../../../../dev/testing/interactions';
 import { buildParkingLot } from '../../../../../dev/testing/mapBuilders';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
 import { ParkingScreen } from '../ParkingScreen';
-import { CAMPUSES } from '../../../../../dev/testing/campuses';
-import { pressControl } from '../../../../../dev/testing/interactions';
 
 const getLotNames = () =>
     screen.getAllByRole('heading', { name: / Lot$/ }).map(heading => heading.props.children);

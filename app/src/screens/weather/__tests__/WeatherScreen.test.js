@@ -3,16 +3,16 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../../../dev/fakes/createFakeServices';
 import { stubApi, stubApiError } from '../../../../../dev/testing/api';
 import {
+    buildContentTimestamp,
     buildWeather,
     setUpContent,
-    buildContentTimestamp,
 } from '../../../../../dev/testing/contentBuilders';
 import { setFontScale } from '../../../../../dev/testing/fontScale';
+import { advanceTime } from '../../../../../dev/testing/interactions';
 import { renderDeviceApp } from '../../../../../dev/testing/renderDeviceApp';
 import { renderScreen } from '../../../../../dev/testing/renderScreen';
 import { MINUTE_MS } from '../../../lib/dateTime';
 import { WeatherScreen } from '../WeatherScreen';
-import { advanceTime } from '../../../../../dev/testing/interactions';
 
 async function advanceMinutes(minuteCount) {
     for (let index = 0; index < minuteCount; index += 1) {
