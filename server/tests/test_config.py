@@ -22,6 +22,8 @@ def test_load_config_names_missing_variable(monkeypatch, name):
     ("name", "value", "expected_message"),
     [
         ("DATABASE_URL", "sqlite://", "DATABASE_URL: must start with postgresql://"),
+        ("DATABASE_URL", "postgresql://localhost:port/a", "DATABASE_URL: must have the form"),
+        ("SMTP_URL", "smtp://", "SMTP_URL: .* followed by a host"),
         ("TRUSTED_PROXY_COUNT", "-1", "TRUSTED_PROXY_COUNT: .* greater than or equal to 0"),
         ("SMTP_URL", "http://localhost", "SMTP_URL: must start with smtp"),
         ("SMTP_URL", "smtp://localhost", "MAIL_FROM is not set"),

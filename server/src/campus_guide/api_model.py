@@ -1,10 +1,13 @@
 """Base classes and field types of request and response schemas."""
 
+from collections import Counter
 from datetime import UTC, datetime
-from typing import Annotated
+from typing import Annotated, Protocol, TypeVar
 
-from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field
+from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, model_validator
 from pydantic.alias_generators import to_camel
+
+ENTITY_ID_PATTERN = r"^[A-Za-z0-9][\w.:-]*$"
 
 
 class ApiModel(BaseModel):
@@ -25,6 +28,15 @@ class RequestModel(ApiModel):
     model_config = ConfigDict(extra="forbid", str_strip_whitespace=True)
 
 
+class QueryModel(ApiModel):
+    """A query string. A parameter with no value, as in `?campusId=`, counts as absent."""
+
+    @model_validator(mode="before")
+    @classmethod
+    def drop_empty_parameters(cls, parameters: dict[str, str]) -> dict[str, str]:
+        return {name: value for name, value in parameters.items() if value}
+
+
 def _convert_to_utc(value: datetime) -> datetime:
     if not 1900 <= value.year <= 2999:
         raise ValueError(f"year must be between 1900 and 2999, got {value.year}")
@@ -32,7 +44,7 @@ def _convert_to_utc(value: datetime) -> datetime:
 
 
 Timestamp = Annotated[AwareDatetime, AfterValidator(_convert_to_utc)]
-EntityId = Annotated[str, Field(min_length=1, max_length=100, pattern=r"^[A-Za-z0-9][\w.:-]*$")]
+EntityId = Annotated[str, Field(min_length=1, max_length=100, pattern=ENTITY_ID_PATTERN)]
 WebUrl = Annotated[str, Field(max_length=2000, pattern=r"^https?://[^\s/]+(/\S*)?$")]
 Title = Annotated[str, Field(min_length=1, max_length=200)]
 
@@ -43,5 +55,19 @@ class IdPath(ApiModel):
     id: EntityId
 
 
-class CampusFilter(ApiModel):
+class CampusFilter(QueryModel):
     campus_id: str | None = Field(default=None, description="Omit it to cover all campuses.")
+
+
+class HasId(Protocol):
+    id: str
+
+
+RecordT = TypeVar("RecordT", bound=HasId)
+
+
+def check_unique_ids(records: list[RecordT]) -> list[RecordT]:
+    for record_id, count in Counter(record.id for record in records).items():
+        if count > 1:
+            raise ValueError(f"the id {record_id!r} appears {count} times")
+    return records

@@ -12,6 +12,8 @@ from pydantic import (
     model_validator,
 )
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 
 class ConfigError(Exception):
@@ -38,16 +40,22 @@ class Config(BaseSettings):
 
     @field_validator("database_url")
     @classmethod
-    def check_database_scheme(cls, database_url: str) -> str:
+    def check_database_url(cls, database_url: str) -> str:
         if not database_url.startswith(("postgresql://", "postgres://")):
             raise ValueError("must start with postgresql://")
+        try:
+            make_url(database_url)
+        except ArgumentError:
+            raise ValueError(
+                "must have the form postgresql://user:password@host:port/name"
+            ) from None
         return database_url
 
     @field_validator("smtp_url")
     @classmethod
-    def check_smtp_scheme(cls, smtp_url: AnyUrl | None) -> AnyUrl | None:
-        if smtp_url and smtp_url.scheme not in ("smtp", "smtps"):
-            raise ValueError("must start with smtp:// or smtps://")
+    def check_smtp_url(cls, smtp_url: AnyUrl | None) -> AnyUrl | None:
+        if smtp_url and not (smtp_url.scheme in ("smtp", "smtps") and smtp_url.host):
+            raise ValueError("must start with smtp:// or smtps://, followed by a host")
         return smtp_url
 
     @model_validator(mode="after")

@@ -1,12 +1,12 @@
 """The SQLAlchemy base class, session and engine options."""
 
 from datetime import datetime
-from typing import Any, TypeVar, cast
+from typing import Any, cast
 
 import psycopg
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import DateTime, Double, MetaData, Text, make_url
-from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import DeclarativeBase
 
 from campus_guide.config import Config
@@ -32,8 +32,6 @@ class Base(DeclarativeBase):
         list[str]: ARRAY(Text),
     }
 
-
-ModelT = TypeVar("ModelT", bound=Base)
 
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
 
@@ -69,14 +67,3 @@ def build_database_settings(config: Config) -> dict[str, Any]:
 def get_driver_connection() -> psycopg.Connection[Any]:
     """Return the psycopg connection of the current db.session transaction."""
     return cast("psycopg.Connection[Any]", db.session.connection().connection.driver_connection)
-
-
-def upsert_record(model: type[ModelT], record_id: str, values: dict[str, Any]) -> ModelT:
-    """Insert or update the record in one statement, so that concurrent requests both succeed."""
-    statement = (
-        insert(model)
-        .values(id=record_id, **values)
-        .on_conflict_do_update(index_elements=["id"], set_=values)
-        .returning(model)
-    )
-    return db.session.scalars(statement, execution_options={"populate_existing": True}).one()

@@ -79,7 +79,7 @@ def test_import_buildings_keeps_values_of_absent_columns(import_buildings, clien
         ),
         ("x,north,,X,-88,42,,,", "lat and lng are swapped, got lat -88.0 and lng 42.0"),
         ("x,north,,,42,-88,,,", "name is empty"),
-        ("x,north,,X,42,-88,,,x.jpg", "photo_url must be an http or https address, got 'x.jpg'"),
+        ("x,north,,X,42,-88,,,x.jpg", "photo_url must be an http(s) URL, got 'x.jpg'"),
         ("gym,north,,Other,42,-88,,,", "id 'gym' is also in row 2"),
     ],
 )

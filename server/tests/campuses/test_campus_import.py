@@ -87,3 +87,25 @@ def test_import_campuses_saves_nothing_when_one_row_is_invalid(import_campuses, 
         " got 'Eastern'\n"
     )
     assert list_campus_ids(client) == []
+
+
+def test_partial_file_appends_new_campus(import_campuses, client):
+    import_campuses(NORTH_ROW)
+
+    import_campuses(HARBOR_ROW)
+
+    assert list_campus_ids(client) == ["north", "harbor"]
+
+
+def test_partial_file_keeps_order_of_stored_campuses(import_campuses, client):
+    import_campuses(NORTH_ROW + HARBOR_ROW)
+
+    import_campuses(HARBOR_ROW)
+
+    assert list_campus_ids(client) == ["north", "harbor"]
+
+
+def test_import_campuses_explains_invalid_id(import_campuses):
+    result = import_campuses(NORTH_ROW.replace("north", "north campus"))
+
+    assert "row 2: id must start with a letter or digit" in result.output

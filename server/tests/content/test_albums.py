@@ -11,7 +11,9 @@ def test_list_albums_keeps_newest_first_after_update(publisher):
 def test_publish_album_rejects_repeated_photo_id(publisher):
     body = build_album_body(photos=[build_photo_body("a"), build_photo_body("a")])
 
-    assert "2 photos have the id 'a'" in publisher.put("/admin/albums/a", json=body).json["message"]
+    assert (
+        "the id 'a' appears 2 times" in publisher.put("/admin/albums/a", json=body).json["message"]
+    )
 
 
 def test_publish_album_rejects_more_than_500_photos(publisher):

@@ -54,12 +54,20 @@ def test_list_events_cursor_is_stable_while_items_are_added(publisher):
     assert list_event_ids(publisher, cursor=cursor) == [f"event-{PAGE_SIZE}"]
 
 
-def test_publish_event_accepts_all_day_between_campus_midnights(publisher):
-    times = {"start": "2099-01-11T00:00:00-06:00", "end": "2099-01-13T00:00:00-06:00"}
+@pytest.mark.parametrize(
+    ("start", "end"),
+    [
+        ("2099-01-11T00:00:00-06:00", "2099-01-12T00:00:00-06:00"),
+        ("2099-01-11T00:00:00-06:00", "2099-01-11T23:59:59-06:00"),
+        ("2099-01-11T09:00:00-06:00", "2099-01-11T21:00:00-06:00"),
+        ("2099-01-11T00:00:00Z", "2099-01-12T00:00:00Z"),
+        ("2099-01-11T00:00:00Z", "2099-01-11T00:00:00Z"),
+    ],
+)
+def test_publish_event_aligns_all_day_event_with_campus_midnights(publisher, start, end):
+    event = publish_event(publisher, "a", isAllDay=True, start=start, end=end).json
 
-    response = publish_event(publisher, "a", isAllDay=True, **times)
-
-    assert response.json["start"] == "2099-01-11T06:00:00Z"
+    assert (event["start"], event["end"]) == ("2099-01-11T06:00:00Z", "2099-01-12T06:00:00Z")
 
 
 @pytest.mark.parametrize(
@@ -67,7 +75,7 @@ def test_publish_event_accepts_all_day_between_campus_midnights(publisher):
     [
         ({"end": "2099-01-11T18:00:00Z"}, "end"),
         ({"buildingId": "unknown"}, "buildingId"),
-        ({"isAllDay": True, "start": "2099-01-11T00:00:00Z"}, "start"),
+        ({"isAllDay": True, "end": "2099-01-10T00:00:00Z"}, "end"),
     ],
 )
 def test_publish_event_names_invalid_field(publisher, overrides, expected_field_name):

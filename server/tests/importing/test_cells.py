@@ -48,3 +48,14 @@ def test_latitude_cell_reads_decimal_comma():
 def test_boolean_cell_rejects_unknown_word():
     with pytest.raises(ValueError, match="must be true, false"):
         TypeAdapter(BooleanCell).validate_python("maybe")
+
+
+@pytest.mark.parametrize("text", ["2027-03-15 2027-03-16", "3/15/2027  3/16/2027"])
+def test_date_list_cell_splits_numeric_dates_at_spaces(text):
+    assert TypeAdapter(DateListCell).validate_python(text) == [date(2027, 3, 15), date(2027, 3, 16)]
+
+
+@pytest.mark.parametrize("text", ["2027-03-15 to 2027-03-19", "2027-03-15 - 2027-03-19"])
+def test_date_list_cell_rejects_range(text):
+    with pytest.raises(ValueError, match="with semicolons between dates"):
+        TypeAdapter(DateListCell).validate_python(text)

@@ -1,6 +1,6 @@
 import pytest
 
-from campus_guide.importing import csv_layout
+from campus_guide.importing import csv_file as csv_file_module
 from campus_guide.importing.csv_file import CsvFile, CsvRow
 from campus_guide.importing.errors import InvalidImportError
 
@@ -95,7 +95,7 @@ def test_csv_file_stops_after_twenty_problems(read_rows):
 
 
 def test_csv_file_refuses_file_above_size_limit(read_rows, monkeypatch):
-    monkeypatch.setattr(csv_layout, "MAX_FILE_SIZE_MB", 1)
+    monkeypatch.setattr(csv_file_module, "MAX_FILE_SIZE_MB", 1)
 
     with pytest.raises(InvalidImportError, match="above the limit of 1 MB"):
         read_rows(CLEAN_TEXT * 20_000)

@@ -134,3 +134,14 @@ def test_import_parking_rejects_other_file_in_one_line(run_command, write_file, 
     result = run_command("import", "parking", "--campus", "north", write_file("a.json", content))
 
     assert (result.exit_code, len(result.output.splitlines())) == (1, 1)
+
+
+@pytest.mark.parametrize(("properties", "expected_hours"), [({}, "6–22"), ({"hours": None}, "")])
+def test_import_parking_clears_only_property_in_file(
+    import_lots, client, properties, expected_hours
+):
+    import_lots([build_lot(hours="6–22")])
+
+    import_lots([build_lot(**properties)])
+
+    assert client.get("/parking-lots").json[0]["hours"] == expected_hours

@@ -1,10 +1,10 @@
 import pytest
 
+from campus_guide.geometry.locations import Location
 from campus_guide.osm.footprints import extract_footprints
 from campus_guide.osm.paths import extract_paths
 from campus_guide.osm.reader import read_osm_file
 from campus_guide.routing.building_site import BuildingSite
-from campus_guide.routing.projection import Location
 from campus_guide.routing.router import Router
 from tests.support.map_fixtures import import_osm, osm, reset_router_cache  # noqa: F401
 from tests.support.osm_files import convert_to_lng_lat

@@ -11,9 +11,9 @@ from hypothesis import given
 from hypothesis import strategies as st
 from scipy.sparse.csgraph import floyd_warshall
 
+from campus_guide.geometry.locations import Location
 from campus_guide.osm.paths import extract_paths
 from campus_guide.osm.reader import read_osm_file
-from campus_guide.routing.projection import Location
 from campus_guide.routing.router import Router
 from tests.support.osm_files import OsmBuilder, convert_to_lng_lat
 

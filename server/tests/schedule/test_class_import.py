@@ -28,6 +28,20 @@ def test_import_replaces_patterns_of_class_and_keeps_enrollment(fetch_schedule):
     assert [item["room"] for item in fetch_schedule()] == ["118"]
 
 
+def test_reordered_file_without_room_column_keeps_room_of_each_pattern(fetch_schedule):
+    create_enrolled_classes("ada", build_class_row(), LAB_ROW)
+    rows = [LAB_ROW.copy(), build_class_row()]
+    for row in rows:
+        del row["room"]
+
+    import_rows(import_classes, rows)
+
+    assert {item["days"][0]: item["room"] for item in fetch_schedule()} == {
+        "MO": "204",
+        "TH": "118",
+    }
+
+
 def test_repeated_import_changes_nothing():
     rows = [build_class_row(cancelled_dates="2027-02-01"), LAB_ROW]
     import_rows(import_classes, rows)

@@ -17,6 +17,8 @@ from campus_guide.schedule.meeting_times import parse_days, parse_time
         ("MTWRF", "MO TU WE TH FR"),
         ("MTWThF", "MO TU WE TH FR"),
         ("M T W R F S U", "MO TU WE TH FR SA SU"),
+        ("MTWRFSU", "MO TU WE TH FR SA SU"),
+        ("FSu", "FR SU"),
         ("FR", "FR"),
         ("SU", "SU"),
         ("SaSu", "SA SU"),

@@ -39,6 +39,18 @@ def test_removing_term_removes_its_classes(run_command, write_file, fetch_schedu
     assert fetch_schedule() == []
 
 
+def test_dry_run_counts_classes_and_enrollments_of_removed_term(run_command, write_file):
+    create_enrolled_classes("ada", build_class_row())
+    path = write_file("terms.csv", f"{TERM_HEADER}fall,Fall,2027-08-23,2027-12-10\n")
+
+    result = run_command("import", "terms", path, "--remove-missing", "--dry-run")
+
+    assert result.output.splitlines()[1:3] == [
+        "classes: 0 added, 0 changed, 1 removed",
+        "enrollments: 0 added, 0 changed, 1 removed",
+    ]
+
+
 def test_import_enrollments_counts_repeated_row_once(run_command, write_file):
     import_rows(import_classes, [build_class_row()])
     path = write_file("enrollments.csv", "person_id,class_id\nada,chem\nada,chem\n")

@@ -14,7 +14,7 @@ from zoneinfo import ZoneInfo
 from google.protobuf.json_format import ParseDict
 from google.transit.gtfs_realtime_pb2 import FeedMessage
 
-from campus_guide.transit.polyline import METERS_PER_DEGREE, Coordinate
+from campus_guide.geometry.locations import METERS_PER_DEGREE, Coordinate
 
 ORIGIN_LNG, ORIGIN_LAT = -96.455, 38.215
 NORTH, EAST, SOUTH, WEST = 0, 90, 180, 270

@@ -5,6 +5,8 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 
 from campus_guide.web.response_cache import ResponseCache
+from tests.support.alert_records import create_authorization
+from tests.support.content_records import build_album_body
 from tests.support.processes import wait_until
 from tests.support.records import create_campus
 
@@ -73,3 +75,12 @@ def test_response_cache_calls_view_once_for_concurrent_requests(app):
         list(executor.map(request_body, range(8)))
 
     assert len(calls) == 1
+
+
+def test_publishing_request_empties_cache_of_its_process(caching_client):
+    headers = create_authorization("content")
+    caching_client.get("/albums")
+
+    caching_client.put("/admin/albums/a", json=build_album_body(), headers=headers)
+
+    assert [album["id"] for album in caching_client.get("/albums").json] == ["a"]

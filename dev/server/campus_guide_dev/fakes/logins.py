@@ -10,12 +10,14 @@ from sqlalchemy.dialects.postgresql import insert
 
 from campus_guide.auth.models import AuthSession
 from campus_guide.auth.schemas import SignInResult
-from campus_guide.auth.tokens import TOKEN_LIFETIME, hash_token
+from campus_guide.auth.tokens import TOKEN_LIFETIME
 from campus_guide.auth.views import CODE_REQUEST_RESULT
+from campus_guide.credentials import hash_token
 from campus_guide.database import db
 from campus_guide.directory.models import PersonType
 from campus_guide.errors import ApiError
 from campus_guide.services import Services
+from campus_guide.web.authorization import get_bearer_token
 
 TEST_CODE = "12345678"
 ROLE_BY_TEST_EMAIL = {f"{role}@larkspur.example": role for role in PersonType}
@@ -68,9 +70,7 @@ def _answer_test_login() -> ResponseReturnValue | None:
 def _keep_fixed_token() -> ResponseReturnValue | None:
     """Skip revocation, because every device that uses a test login shares its token."""
     is_sign_out = request.method == "DELETE" and request.path == "/auth/session"
-    has_fixed_token = (
-        request.authorization and request.authorization.token in TOKEN_BY_ROLE.values()
-    )
+    has_fixed_token = get_bearer_token() in TOKEN_BY_ROLE.values()
     return ("", 204) if is_sign_out and has_fixed_token else None
 
 

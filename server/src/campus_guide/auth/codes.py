@@ -13,9 +13,9 @@ from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from campus_guide.auth.models import SignInCode
+from campus_guide.credentials import compute_keyed_hash
 from campus_guide.database import db
 from campus_guide.directory.models import Person
-from campus_guide.keyed_hash import compute_keyed_hash
 from campus_guide.rate_limits.counters import RateLimit, record_hit, revert_hit
 
 CODE_LENGTH = 8

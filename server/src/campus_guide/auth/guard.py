@@ -7,6 +7,7 @@ from flask import request
 from campus_guide.auth.tokens import find_token_owner
 from campus_guide.directory.models import Person
 from campus_guide.errors import ApiError
+from campus_guide.web.authorization import get_bearer_token
 
 REQUIRED_TOKEN_SECURITY = "AccessToken"
 OPTIONAL_TOKEN_SECURITY: list[str | dict[str, list[str]]] = [{}, {"AccessToken": []}]
@@ -18,10 +19,10 @@ class UnauthorizedError(ApiError):
 
 
 def get_access_token() -> str:
-    authorization = request.authorization
-    if authorization is None or authorization.type != "bearer" or not authorization.token:
+    access_token = get_bearer_token()
+    if not access_token:
         raise UnauthorizedError
-    return authorization.token
+    return access_token
 
 
 def require_user() -> Person:

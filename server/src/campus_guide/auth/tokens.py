@@ -1,26 +1,20 @@
 """Access tokens, stored as SHA-256 hashes."""
 
-import hashlib
-import secrets
 from datetime import datetime, timedelta
 
 from sqlalchemy import delete, select
 
 from campus_guide.auth.models import AuthSession
 from campus_guide.auth.schemas import SignInResult
+from campus_guide.credentials import generate_token, hash_token
 from campus_guide.database import db
 from campus_guide.directory.models import Person
 
-TOKEN_BYTE_COUNT = 32
 TOKEN_LIFETIME = timedelta(days=180)
 
 
-def hash_token(access_token: str) -> bytes:
-    return hashlib.sha256(access_token.encode()).digest()
-
-
 def issue_token(person: Person, current_time: datetime) -> SignInResult:
-    access_token = secrets.token_urlsafe(TOKEN_BYTE_COUNT)
+    access_token = generate_token()
     expires_at = current_time.replace(microsecond=0) + TOKEN_LIFETIME
     db.session.add(
         AuthSession(token_hash=hash_token(access_token), person_id=person.id, expires_at=expires_at)

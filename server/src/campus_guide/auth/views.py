@@ -1,6 +1,6 @@
 from datetime import UTC, datetime, timedelta
 
-from apiflask import APIBlueprint
+from apiflask import APIBlueprint, EmptySchema
 
 from campus_guide.auth import codes, tokens
 from campus_guide.auth.guard import REQUIRED_TOKEN_SECURITY, get_access_token, require_user
@@ -58,7 +58,7 @@ def verify_sign_in_code(json_data: VerifyRequest) -> SignInResult:
 
 
 @blueprint.delete("/auth/session")
-@blueprint.output({}, status_code=204)
+@blueprint.output(EmptySchema, status_code=204)
 @blueprint.doc(security=REQUIRED_TOKEN_SECURITY)
 def delete_auth_session() -> str:
     """Revoke the request's access token."""

@@ -9,8 +9,8 @@ from sqlalchemy import select
 
 from campus_guide.buildings.models import Building
 from campus_guide.database import db
+from campus_guide.geometry.locations import find_interior_location
 from campus_guide.importing.row_sync import ImportCounts, sync_rows
-from campus_guide.osm.geometry import find_interior_location
 from campus_guide.osm.models import Footprint
 
 

@@ -1,20 +1,16 @@
-import re
 from pathlib import Path
 
-from pydantic import Field, field_validator
+from pydantic import Field
 
 from campus_guide.api_model import EntityId
 from campus_guide.buildings.models import Building
 from campus_guide.campuses.queries import list_campuses
-from campus_guide.importing.cells import LatitudeCell, ListCell, LongitudeCell
+from campus_guide.geometry.locations import Location, has_swapped_axes
+from campus_guide.importing.cells import HttpUrlCell, LatitudeCell, ListCell, LongitudeCell
 from campus_guide.importing.command import ImportReport
 from campus_guide.importing.csv_file import CsvFile, CsvRow
 from campus_guide.importing.row_sync import sync_rows
 from campus_guide.osm.derived_data import refresh_derived_map_data
-from campus_guide.osm.geometry import has_swapped_axes
-from campus_guide.routing.projection import Location
-
-HTTP_URL_PATTERN = re.compile(r"https?://[^\s/].*", re.IGNORECASE)
 
 
 class BuildingRow(CsvRow):
@@ -26,14 +22,7 @@ class BuildingRow(CsvRow):
     lng: LongitudeCell
     hours: str = ""
     departments: ListCell = Field(default_factory=list)
-    photo_url: str | None = None
-
-    @field_validator("photo_url")
-    @classmethod
-    def check_photo_url(cls, photo_url: str) -> str:
-        if not HTTP_URL_PATTERN.fullmatch(photo_url):
-            raise ValueError("must be an http or https address")
-        return photo_url
+    photo_url: HttpUrlCell | None = None
 
 
 def import_buildings(path: Path, *, should_remove_missing: bool = False) -> ImportReport:

@@ -5,13 +5,12 @@ from sqlalchemy import any_, func, select
 from campus_guide.buildings.models import Building
 from campus_guide.database import db
 from campus_guide.errors import NotFoundError
+from campus_guide.records import filter_by_campus
 
 
 def list_buildings(campus_id: str | None) -> Sequence[Building]:
     statement = select(Building).order_by(func.lower(Building.name), Building.id)
-    if campus_id is not None:
-        statement = statement.where(Building.campus_id == campus_id)
-    return db.session.scalars(statement).all()
+    return db.session.scalars(filter_by_campus(statement, campus_id)).all()
 
 
 def find_building(building_id: str) -> Building | None:

@@ -11,11 +11,11 @@ blueprint = APIBlueprint("buildings", __name__)
 
 @blueprint.get("/buildings")
 @cache_response()
-@blueprint.input(CampusFilter, location="query", arg_name="query")
+@blueprint.input(CampusFilter, location="query")
 @blueprint.output(BuildingList)
-def list_buildings(query: CampusFilter) -> BuildingList:
+def list_buildings(query_data: CampusFilter) -> BuildingList:
     """List the buildings by name."""
-    return BuildingList.model_validate(queries.list_buildings(query.campus_id))
+    return BuildingList.model_validate(queries.list_buildings(query_data.campus_id))
 
 
 @blueprint.get("/buildings/<building_id>")

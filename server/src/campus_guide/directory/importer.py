@@ -6,8 +6,8 @@ from typing import Any
 from sqlalchemy import ARRAY, Text, all_, func, literal, select, text, update
 
 from campus_guide.auth.tokens import revoke_tokens_of_inactive_people
+from campus_guide.buildings.references import BuildingResolver
 from campus_guide.database import db
-from campus_guide.directory.building_references import BuildingResolver
 from campus_guide.directory.models import Person, PersonType
 from campus_guide.directory.person_row import PersonRow
 from campus_guide.directory.search_words import build_search_vector, split_words

@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 
+from campus_guide.buildings.references import find_buildings
 from campus_guide.directory import models, schemas
-from campus_guide.directory.building_references import find_buildings
 
 
 def build_profiles(people: Sequence[models.Person]) -> list[schemas.Person]:

@@ -2,7 +2,7 @@ from typing import Annotated
 
 from pydantic import StringConstraints
 
-from campus_guide.api_model import ApiModel
+from campus_guide.api_model import ApiModel, QueryModel
 from campus_guide.directory.models import PersonType
 
 
@@ -19,7 +19,7 @@ class Person(ApiModel):
     office_room: str | None
 
 
-class PeopleQuery(ApiModel):
+class PeopleQuery(QueryModel):
     query: Annotated[str, StringConstraints(strip_whitespace=True, min_length=2, max_length=100)]
     type: PersonType | None = None
 

@@ -10,7 +10,7 @@ class EventInput(RequestModel):
     start: Timestamp
     end: Timestamp
     is_all_day: bool = Field(
-        default=False, description="If true, start and end are midnights on the campus."
+        default=False, description="If true, start and end move to the campus's midnights."
     )
     location: str = Field(max_length=200)
     building_id: str | None = None

@@ -3,10 +3,11 @@
 import re
 from contextlib import suppress
 from datetime import date, datetime
-from functools import lru_cache
+from functools import cache, lru_cache
 from typing import Annotated
+from zoneinfo import available_timezones
 
-from pydantic import BeforeValidator, Field
+from pydantic import AfterValidator, BeforeValidator, Field, HttpUrl, ValidationError
 
 DATE_FORMATS = (
     *("%Y-%m-%d", "%Y/%m/%d", "%Y.%m.%d", "%d.%m.%Y", "%d.%m.%y"),
@@ -14,6 +15,13 @@ DATE_FORMATS = (
     *("%b %d %Y", "%B %d %Y", "%d %b %Y", "%d %B %Y", "%d-%b-%Y", "%d-%b-%y"),
 )
 MIDNIGHT_SUFFIX = re.compile(r"[ T](0?0:00(:00)?|12:00(:00)? AM)$")
+DATE_SEPARATOR = re.compile(
+    r"""
+    ,(?!\s*\d{4}\s*([,;|\n]|$))  # A comma, unless it precedes the year in "Jan 11, 2027".
+    | (?<=\d)\s+(?=\d+[-/.]\d)   # Spaces between two numeric dates.
+    """,
+    re.VERBOSE,
+)
 BOOLEAN_BY_WORD = {
     **dict.fromkeys(("true", "yes", "y", "t", "1"), True),
     **dict.fromkeys(("false", "no", "n", "f", "0"), False),
@@ -42,8 +50,7 @@ def split_list(text: str) -> list[str]:
 
 
 def _parse_date_list(text: str) -> list[date]:
-    # A comma before a bare year belongs to a date such as "Jan 11, 2027".
-    items = split_list(re.sub(r",(?!\s*\d{4}\s*([,;|\n]|$))", ";", text))
+    items = split_list(DATE_SEPARATOR.sub(";", text))
     try:
         return sorted({parse_date(item) for item in items})
     except ValueError as error:
@@ -60,6 +67,27 @@ def _normalize_decimal(text: str) -> str:
     return text.replace(",", ".").replace("\N{MINUS SIGN}", "-").removesuffix("°")
 
 
+@cache
+def _load_timezone_names() -> dict[str, str]:
+    return {name.casefold(): name for name in available_timezones()}
+
+
+def _normalize_timezone(text: str) -> str:
+    if text.casefold() not in _load_timezone_names():
+        raise ValueError("must be an IANA time zone such as America/Chicago")
+    return _load_timezone_names()[text.casefold()]
+
+
+def check_http_url(text: str) -> str:
+    try:
+        HttpUrl(text)
+    except ValidationError:
+        raise ValueError("must be an http(s) URL") from None
+    return text
+
+
+TimezoneCell = Annotated[str, AfterValidator(_normalize_timezone)]
+HttpUrlCell = Annotated[str, AfterValidator(check_http_url)]
 DateCell = Annotated[date, BeforeValidator(parse_date)]
 DateListCell = Annotated[list[date], BeforeValidator(_parse_date_list)]
 ListCell = Annotated[list[str], BeforeValidator(split_list)]

@@ -9,17 +9,15 @@ import click
 from pydantic import BaseModel, ConfigDict, ValidationError
 from tqdm import tqdm
 
-from campus_guide.importing.csv_layout import (
-    find_header,
-    normalize_column_name,
-    read_csv_text,
-    split_rows,
-)
+from campus_guide.importing.csv_layout import find_header, normalize_column_name, split_rows
 from campus_guide.importing.errors import (
-    MAX_REPORTED_PROBLEM_COUNT,
     InvalidImportError,
+    ProblemList,
     describe_validation_error,
 )
+from campus_guide.importing.text_file import read_text_file
+
+MAX_FILE_SIZE_MB = 200
 
 
 class CsvRow(BaseModel):
@@ -46,8 +44,8 @@ class CsvFile(Generic[RowT]):
         self.row_number = 0
         self._row_model = row_model
         self._unique_columns = unique_columns
-        self._problems: list[str] = []
-        self._text = read_csv_text(path)
+        self._problems = ProblemList(self.name, "row")
+        self._text = read_text_file(path, MAX_FILE_SIZE_MB)
         fields = row_model.model_fields
         required_columns = [name for name, field in fields.items() if field.is_required()]
         self._header = find_header(self.name, self._text, required_columns)
@@ -56,9 +54,7 @@ class CsvFile(Generic[RowT]):
 
     def reject_row(self, reason: str) -> None:
         """Record a problem with the row that the iteration yielded last."""
-        self._problems.append(f"{self.name} row {self.row_number}: {reason}")
-        if len(self._problems) == MAX_REPORTED_PROBLEM_COUNT:
-            raise InvalidImportError("\n".join([*self._problems, "Later rows were not checked."]))
+        self._problems.add_problem(self.row_number, reason)
 
     def __iter__(self) -> Iterator[RowT]:
         first_rows: dict[tuple[object, ...], tuple[int, int]] = {}
@@ -81,8 +77,7 @@ class CsvFile(Generic[RowT]):
             elif first_hash != row_hash:
                 columns, key_text = ", ".join(self._unique_columns), ", ".join(map(repr, key))
                 self.reject_row(f"{columns} {key_text} is also in row {first_number}")
-        if self._problems:
-            raise InvalidImportError("\n".join(self._problems))
+        self._problems.raise_if_any()
         if row_count == 0:
             raise InvalidImportError(f"{self.name} has a header but no rows")
 

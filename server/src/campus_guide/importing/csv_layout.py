@@ -1,22 +1,16 @@
-"""Decodes a CSV file, and finds its separator and header row."""
+"""Finds a CSV file's separator and header row."""
 
 import csv
 import io
 import re
-import unicodedata
 from collections.abc import Iterator
 from dataclasses import dataclass
 from itertools import islice
-from pathlib import Path
 
-import charset_normalizer
+from campus_guide.importing.errors import InvalidImportError
 
-from campus_guide.importing.errors import InvalidImportError, check_file_size
-
-MAX_FILE_SIZE_MB = 200
 MAX_HEADER_ROW_NUMBER = 20
 SEPARATORS = ",;\t|"
-ENCODINGS = ["utf_8", "utf_16", "utf_32", "cp1252"]
 
 
 @dataclass(frozen=True)
@@ -29,16 +23,6 @@ class CsvHeader:
 def normalize_column_name(name: str) -> str:
     """Make `Campus ID`, `campusId` and `campus_id` equal."""
     return re.sub(r"[\W_]", "", name.casefold())
-
-
-def read_csv_text(path: Path) -> str:
-    check_file_size(path, MAX_FILE_SIZE_MB)
-    match = charset_normalizer.from_path(path, cp_isolation=ENCODINGS).best()
-    if match is None or "\x00" in str(match):
-        raise InvalidImportError(
-            f"{path.name} is not a text file in Unicode or Windows-1252; save it as CSV in UTF-8"
-        )
-    return unicodedata.normalize("NFC", str(match)).replace("\N{NO-BREAK SPACE}", " ")
 
 
 def split_rows(text: str, separator: str, *, is_strict: bool) -> Iterator[list[str]]:

@@ -1,9 +1,10 @@
 from sqlalchemy import delete
 
 from campus_guide.campuses.queries import check_campus_id
-from campus_guide.database import db, upsert_record
+from campus_guide.database import db
 from campus_guide.news.models import NewsItem
 from campus_guide.news.schemas import NewsItemInput
+from campus_guide.records import upsert_record
 
 
 def publish_news_item(news_item_id: str, content: NewsItemInput) -> NewsItem:

@@ -8,18 +8,17 @@ from sqlalchemy import select
 from campus_guide.buildings.models import Building
 from campus_guide.campuses.models import Campus
 from campus_guide.database import db
-from campus_guide.errors import NotFoundError
 from campus_guide.osm.layer import FeatureKind
 from campus_guide.osm.models import Footprint, OsmImport
 from campus_guide.osm.schemas import CampusMap, MapFeature, MapFeatureProperties
+from campus_guide.records import get_record
 
 OSM_ATTRIBUTION = "© OpenStreetMap contributors"
 EMPTY_MAP = CampusMap(type="FeatureCollection", attribution=None, features=[])
 
 
 def get_campus_map_json(campus_id: str) -> str:
-    if db.session.get(Campus, campus_id) is None:
-        raise NotFoundError("campus", campus_id)
+    get_record(Campus, campus_id, "campus")
     map_json = db.session.scalar(select(OsmImport.map_json).where(OsmImport.campus_id == campus_id))
     return map_json or EMPTY_MAP.model_dump_json()
 

@@ -8,13 +8,13 @@ from typing import NamedTuple
 import osmium
 from tqdm import tqdm
 
+from campus_guide.geometry.locations import Coordinate
 from campus_guide.importing.errors import InvalidImportError, check_file_size
 
 MAX_FILE_SIZE_MB = 250
 MAX_NODE_COUNT = 1_000_000
 
 Tags = Mapping[str, str]
-LngLat = tuple[float, float]
 
 
 class OsmWay(NamedTuple):
@@ -32,12 +32,12 @@ class OsmMultipolygon(NamedTuple):
 class OsmExtract:
     """Objects by OSM id. A way or multipolygon may refer to objects outside the extract."""
 
-    node_locations: dict[int, LngLat] = field(default_factory=dict)
+    node_locations: dict[int, Coordinate] = field(default_factory=dict)
     node_tags: dict[int, Tags] = field(default_factory=dict)
     ways: dict[int, OsmWay] = field(default_factory=dict)
     multipolygons: dict[int, OsmMultipolygon] = field(default_factory=dict)
 
-    def get_locations(self, node_ids: Iterable[int]) -> list[LngLat]:
+    def get_locations(self, node_ids: Iterable[int]) -> list[Coordinate]:
         return [self.node_locations[node_id] for node_id in node_ids]
 
     def split_at_missing_nodes(self, way: OsmWay) -> list[list[int]]:

@@ -5,10 +5,10 @@ from collections import Counter
 import numpy as np
 import shapely
 
+from campus_guide.geometry.projection import Projection
 from campus_guide.osm.reader import OsmExtract, Tags
 from campus_guide.osm.walking_tags import WAY_KINDS_BY_HIGHWAY, is_crossing
 from campus_guide.routing.path_data import WayKind
-from campus_guide.routing.projection import Projection
 
 MAX_SIDEWALK_OFFSET_M = 20
 SIDEWALK_SAMPLE_FRACTIONS = [0.1, 0.3, 0.5, 0.7, 0.9]

@@ -11,12 +11,12 @@ from shapely.geometry import shape
 
 from campus_guide.api_model import EntityId
 from campus_guide.importing.cells import split_list
-from campus_guide.importing.csv_layout import normalize_column_name, read_csv_text
+from campus_guide.importing.csv_layout import normalize_column_name
 from campus_guide.importing.errors import (
     InvalidImportError,
-    check_file_size,
     describe_validation_error,
 )
+from campus_guide.importing.text_file import read_text_file
 
 MAX_FILE_SIZE_MB = 20
 WORLD_BOUNDS = shapely.box(-180, -90, 180, 90)
@@ -74,15 +74,25 @@ FIELD_NAMES = {normalize_column_name(name): name for name in ParkingFeature.mode
 
 def read_features(path: Path) -> list[Any]:
     """Return the unvalidated members of the file's `features`."""
-    check_file_size(path, MAX_FILE_SIZE_MB)
+    text = read_text_file(path, MAX_FILE_SIZE_MB)
     try:
-        document = pydantic_core.from_json(read_csv_text(path), allow_inf_nan=False)
+        document = pydantic_core.from_json(text, allow_inf_nan=False)
     except ValueError as error:
         raise InvalidImportError(f"{path.name} is not valid JSON: {error}") from None
     features = document.get("features") if isinstance(document, dict) else None
     if not isinstance(features, list) or not features:
         raise InvalidImportError(f"{path.name} is not a GeoJSON FeatureCollection with features")
     return features
+
+
+def find_absent_properties(features: list[Any]) -> set[str]:
+    """Return the optional properties that none of the valid features has, not even as null."""
+    keys = {normalize_column_name(name) for feature in features for name in feature["properties"]}
+    return {
+        name
+        for key, name in FIELD_NAMES.items()
+        if key not in keys and not ParkingFeature.model_fields[name].is_required()
+    }
 
 
 def parse_feature(feature: Any) -> ParkingFeature:

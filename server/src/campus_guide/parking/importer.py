@@ -6,12 +6,18 @@ from sqlalchemy import select
 from campus_guide.campuses.models import Campus
 from campus_guide.campuses.queries import get_campus_for_import
 from campus_guide.database import db
-from campus_guide.importing.errors import MAX_REPORTED_PROBLEM_COUNT, InvalidImportError
+from campus_guide.geometry.locations import Location, find_interior_location, has_swapped_axes
+from campus_guide.importing.errors import (
+    ProblemList,
+)
 from campus_guide.importing.row_sync import ImportCounts, sync_rows
-from campus_guide.osm.geometry import find_interior_location, has_swapped_axes
-from campus_guide.parking.geojson_file import ParkingFeature, parse_feature, read_features
+from campus_guide.parking.geojson_file import (
+    ParkingFeature,
+    find_absent_properties,
+    parse_feature,
+    read_features,
+)
 from campus_guide.parking.models import ParkingLot
-from campus_guide.routing.projection import Location
 
 
 def import_parking_lots(
@@ -21,8 +27,9 @@ def import_parking_lots(
     other_lots = db.session.scalars(select(ParkingLot).where(ParkingLot.campus_id != campus_id))
     id_owners = {lot.id: f"a lot of the campus {lot.campus_id!r}" for lot in other_lots}
 
-    rows, problems = [], []
-    for feature_number, feature in enumerate(read_features(path), start=1):
+    features = read_features(path)
+    rows, problems = [], ProblemList(path.name, "feature")
+    for feature_number, feature in enumerate(features, start=1):
         try:
             lot = parse_feature(feature)
             if lot.id in id_owners:
@@ -30,15 +37,16 @@ def import_parking_lots(
             id_owners[lot.id] = f"feature {feature_number}"
             rows.append(_build_row(lot, campus))
         except ValueError as error:
-            problems.append(f"{path.name} feature {feature_number}: {error}")
-        if len(problems) == MAX_REPORTED_PROBLEM_COUNT:
-            problems.append("Later features were not checked.")
-            break
-    if problems:
-        raise InvalidImportError("\n".join(problems))
+            problems.add_problem(feature_number, str(error))
+    problems.raise_if_any()
 
     scope = ParkingLot.campus_id == campus_id
-    return sync_rows(ParkingLot, rows, removal_scope=scope if should_remove_missing else None)
+    return sync_rows(
+        ParkingLot,
+        rows,
+        preserved_columns=find_absent_properties(features),
+        removal_scope=scope if should_remove_missing else None,
+    )
 
 
 def _build_row(lot: ParkingFeature, campus: Campus) -> dict[str, Any]:

@@ -10,8 +10,8 @@ blueprint = APIBlueprint("parking", __name__)
 
 @blueprint.get("/parking-lots")
 @cache_response()
-@blueprint.input(CampusFilter, location="query", arg_name="query")
+@blueprint.input(CampusFilter, location="query")
 @blueprint.output(ParkingLotList)
-def list_parking_lots(query: CampusFilter) -> ParkingLotList:
+def list_parking_lots(query_data: CampusFilter) -> ParkingLotList:
     """List the parking lots by name."""
-    return ParkingLotList.model_validate(queries.list_parking_lots(query.campus_id))
+    return ParkingLotList.model_validate(queries.list_parking_lots(query_data.campus_id))

@@ -1,8 +1,9 @@
 from sqlalchemy import delete
 
-from campus_guide.database import db, upsert_record
+from campus_guide.database import db
 from campus_guide.photos.models import PhotoAlbum
 from campus_guide.photos.schemas import PhotoAlbumInput
+from campus_guide.records import upsert_record
 
 
 def publish_album(album_id: str, content: PhotoAlbumInput) -> PhotoAlbum:

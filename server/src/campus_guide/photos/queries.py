@@ -3,8 +3,8 @@ from collections.abc import Sequence
 from sqlalchemy import select
 
 from campus_guide.database import db
-from campus_guide.errors import NotFoundError
 from campus_guide.photos.models import PhotoAlbum
+from campus_guide.records import get_record
 
 
 def list_albums() -> Sequence[PhotoAlbum]:
@@ -12,7 +12,4 @@ def list_albums() -> Sequence[PhotoAlbum]:
 
 
 def get_album(album_id: str) -> PhotoAlbum:
-    album = db.session.get(PhotoAlbum, album_id)
-    if album is None:
-        raise NotFoundError("album", album_id)
-    return album
+    return get_record(PhotoAlbum, album_id, "album")

@@ -1,8 +1,8 @@
-from collections import Counter
+from typing import Annotated
 
-from pydantic import Field, RootModel, field_validator
+from pydantic import AfterValidator, Field, RootModel
 
-from campus_guide.api_model import ApiModel, EntityId, RequestModel, Title, WebUrl
+from campus_guide.api_model import ApiModel, EntityId, RequestModel, Title, WebUrl, check_unique_ids
 
 
 class PhotoInput(RequestModel):
@@ -14,15 +14,7 @@ class PhotoInput(RequestModel):
 
 class PhotoAlbumInput(RequestModel):
     title: Title
-    photos: list[PhotoInput] = Field(max_length=500)
-
-    @field_validator("photos")
-    @classmethod
-    def check_unique_ids(cls, photos: list[PhotoInput]) -> list[PhotoInput]:
-        for photo_id, count in Counter(photo.id for photo in photos).items():
-            if count > 1:
-                raise ValueError(f"{count} photos have the id {photo_id!r}")
-        return photos
+    photos: Annotated[list[PhotoInput], Field(max_length=500), AfterValidator(check_unique_ids)]
 
 
 class Photo(ApiModel):

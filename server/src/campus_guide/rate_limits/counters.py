@@ -6,9 +6,9 @@ from datetime import datetime, timedelta
 
 from sqlalchemy import delete, text, update
 
+from campus_guide.credentials import compute_keyed_hash
 from campus_guide.database import db
 from campus_guide.errors import ApiError
-from campus_guide.keyed_hash import compute_keyed_hash
 from campus_guide.rate_limits.models import RateLimitCounter
 
 INCREMENT_COUNTER = text("""

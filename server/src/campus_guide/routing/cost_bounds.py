@@ -11,7 +11,8 @@ import numpy as np
 from scipy.sparse import csr_array
 from scipy.sparse.csgraph import dijkstra
 
-from campus_guide.routing.path_data import FloatArray, IndexArray
+from campus_guide.geometry.projection import FloatArray
+from campus_guide.routing.path_data import IndexArray
 
 PIVOT_COUNT = 8
 

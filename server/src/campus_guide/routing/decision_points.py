@@ -4,10 +4,10 @@ from enum import Enum, auto
 from itertools import pairwise
 from typing import NamedTuple
 
+from campus_guide.geometry.projection import calculate_turn_angle
 from campus_guide.routing.maneuvers import MIN_FULL_TURN_ANGLE, MIN_TURN_ANGLE
 from campus_guide.routing.network import PathNetwork
 from campus_guide.routing.path_data import WayKind
-from campus_guide.routing.projection import calculate_turn_angle
 from campus_guide.routing.route_line import RouteLine, Section
 
 # A slight turn needs an instruction only when another branch competes with it: one that is at

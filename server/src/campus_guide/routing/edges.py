@@ -8,15 +8,14 @@ from numpy.typing import NDArray
 from scipy.sparse import coo_array
 from scipy.sparse.csgraph import connected_components
 
+from campus_guide.geometry.projection import FloatArray, Projection
 from campus_guide.routing.path_data import (
-    FloatArray,
     IndexArray,
     NodeFlag,
     PathData,
     WayAttributes,
     merge_path_data,
 )
-from campus_guide.routing.projection import Projection
 
 # A component shorter than this share of its campus's longest one is a fragment, such as a
 # fenced courtyard or a path cut off by the extract's boundary. Snapping to it finds no route.

@@ -6,6 +6,7 @@ from typing import NamedTuple
 import shapely
 from shapely.geometry.base import BaseGeometry
 
+from campus_guide.geometry.projection import PlanePoint
 from campus_guide.routing.building_site import (
     BuildingSite,
     Entrance,
@@ -13,7 +14,6 @@ from campus_guide.routing.building_site import (
     EntranceKind,
 )
 from campus_guide.routing.network import PathNetwork
-from campus_guide.routing.projection import PlanePoint
 from campus_guide.routing.snapping import EdgeIndex, EdgePosition
 
 # Each cost is the detour, in meters, that is worth walking to use a better entrance.

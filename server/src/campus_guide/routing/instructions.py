@@ -3,6 +3,7 @@
 from collections.abc import Mapping
 from typing import NamedTuple
 
+from campus_guide.geometry.projection import PlanePoint, calculate_bearing, calculate_turn_angle
 from campus_guide.routing.decision_points import (
     BEARING_DISTANCE_M,
     DecisionKind,
@@ -19,7 +20,6 @@ from campus_guide.routing.maneuvers import (
 )
 from campus_guide.routing.network import PathNetwork
 from campus_guide.routing.path_data import WayKind
-from campus_guide.routing.projection import PlanePoint, calculate_bearing, calculate_turn_angle
 from campus_guide.routing.route_line import RouteLine, Section
 
 # A name that the route follows for less than this distance is not worth saying.

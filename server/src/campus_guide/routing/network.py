@@ -10,15 +10,16 @@ from collections.abc import Sequence
 import numpy as np
 from numpy.typing import NDArray
 
-from campus_guide.routing.cost_bounds import CostBounds
-from campus_guide.routing.edges import EdgeList
-from campus_guide.routing.path_data import FloatArray, NodeFlag, WayAttributes, WayKind
-from campus_guide.routing.projection import (
+from campus_guide.geometry.projection import (
+    FloatArray,
     PlanePoint,
     Projection,
     calculate_cumulative_distances,
     interpolate_polyline,
 )
+from campus_guide.routing.cost_bounds import CostBounds
+from campus_guide.routing.edges import EdgeList
+from campus_guide.routing.path_data import NodeFlag, WayAttributes, WayKind
 
 # A cost is a length in meters, multiplied by these factors to prefer pleasant ways.
 COST_FACTORS_BY_KIND = {

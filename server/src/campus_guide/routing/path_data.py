@@ -10,7 +10,8 @@ from typing import Any, NamedTuple
 import numpy as np
 from numpy.typing import NDArray
 
-FloatArray = NDArray[np.float64]
+from campus_guide.geometry.projection import FloatArray
+
 IndexArray = NDArray[np.integer[Any]]
 
 

@@ -5,14 +5,15 @@ from typing import NamedTuple
 
 import numpy as np
 
-from campus_guide.routing.network import PathNetwork
-from campus_guide.routing.path_data import FloatArray, WayAttributes
-from campus_guide.routing.projection import (
+from campus_guide.geometry.projection import (
+    FloatArray,
     PlanePoint,
     calculate_bearing,
     calculate_cumulative_distances,
     interpolate_polyline,
 )
+from campus_guide.routing.network import PathNetwork
+from campus_guide.routing.path_data import WayAttributes
 from campus_guide.routing.search import NODE_TOLERANCE_M, ArcSpan, NetworkPath
 
 # Point 0 is the origin, and point 1 is where the line joins the network.

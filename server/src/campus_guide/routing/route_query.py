@@ -1,7 +1,7 @@
 """Reads the two ends of a route from the query parameters."""
 
 from campus_guide.errors import InvalidInputError
-from campus_guide.routing.projection import Location
+from campus_guide.geometry.locations import Location
 
 
 def parse_route_end(

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from typing import NamedTuple
 
 from campus_guide.errors import ApiError, NotFoundError
+from campus_guide.geometry.locations import Location
 from campus_guide.routing.building_site import BuildingSite
 from campus_guide.routing.edges import EdgeList, build_edge_lists
 from campus_guide.routing.endpoints import (
@@ -15,7 +16,6 @@ from campus_guide.routing.instructions import NamedPoint, build_instructions
 from campus_guide.routing.landmarks import find_node_landmarks
 from campus_guide.routing.network import PathNetwork
 from campus_guide.routing.path_data import PathData
-from campus_guide.routing.projection import Location
 from campus_guide.routing.route_line import build_route_line
 from campus_guide.routing.schemas import WalkingRoute
 from campus_guide.routing.search import find_path

@@ -1,11 +1,11 @@
 from pydantic import Field
 
-from campus_guide.api_model import ApiModel
+from campus_guide.api_model import ApiModel, QueryModel
 from campus_guide.routing.building_site import EntranceAccessibility
 from campus_guide.routing.maneuvers import Maneuver
 
 
-class WalkingRouteQuery(ApiModel):
+class WalkingRouteQuery(QueryModel):
     from_location: str | None = Field(
         default=None, alias="from", description="lat,lng. Required without fromBuildingId."
     )

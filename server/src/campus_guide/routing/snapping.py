@@ -8,9 +8,9 @@ import shapely
 from numpy.typing import NDArray
 from shapely.geometry.base import BaseGeometry
 
+from campus_guide.geometry.projection import PlanePoint
 from campus_guide.routing.edges import label_components
 from campus_guide.routing.network import PathNetwork
-from campus_guide.routing.projection import PlanePoint
 
 # A step-free route may start or end this much farther away than the nearest path, which allows
 # for GPS error. Any farther, and the unrouted gap could hide the stairs that it avoids.

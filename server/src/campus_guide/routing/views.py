@@ -15,11 +15,11 @@ def register_router_cache(state: BlueprintSetupState) -> None:
 
 
 @blueprint.get("/route")
-@blueprint.input(WalkingRouteQuery, location="query", arg_name="query")
+@blueprint.input(WalkingRouteQuery, location="query")
 @blueprint.output(WalkingRoute)
-def get_walking_route(query: WalkingRouteQuery) -> WalkingRoute:
+def get_walking_route(query_data: WalkingRouteQuery) -> WalkingRoute:
     """Find a walking route between two points or buildings."""
-    origin = parse_route_end("from", query.from_location, query.from_building_id)
-    destination = parse_route_end("to", query.to_location, query.to_building_id)
+    origin = parse_route_end("from", query_data.from_location, query_data.from_building_id)
+    destination = parse_route_end("to", query_data.to_location, query_data.to_building_id)
     router_cache: RouterCache = current_app.extensions["router_cache"]
-    return router_cache.get_router().find_route(origin, destination, query.is_step_free)
+    return router_cache.get_router().find_route(origin, destination, query_data.is_step_free)

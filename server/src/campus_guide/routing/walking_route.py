@@ -2,16 +2,16 @@
 
 import math
 
+from campus_guide.geometry.locations import COORDINATE_DECIMALS
+from campus_guide.geometry.projection import Projection
 from campus_guide.routing.building_site import EntranceAccessibility
 from campus_guide.routing.instructions import Instruction
 from campus_guide.routing.path_data import WayKind
-from campus_guide.routing.projection import Projection
 from campus_guide.routing.route_line import RouteLine
 from campus_guide.routing.schemas import WalkingRoute, WalkingStep
 
 WALKING_SPEED_M_PER_S = 1.3
 STAIRS_SPEED_M_PER_S = 0.5
-COORDINATE_DECIMALS = 7
 
 
 def build_walking_route(

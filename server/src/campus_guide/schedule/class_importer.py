@@ -5,14 +5,15 @@ from typing import Any
 
 from sqlalchemy import ARRAY, ColumnElement, Text, any_, literal, select, tuple_
 
+from campus_guide.buildings.references import BuildingResolver
 from campus_guide.campuses.models import Campus
 from campus_guide.database import db
-from campus_guide.directory.building_references import BuildingResolver
 from campus_guide.directory.models import Person
 from campus_guide.importing.csv_file import CsvFile
 from campus_guide.importing.errors import InvalidImportError
 from campus_guide.importing.row_sync import ImportCounts, sync_rows
 from campus_guide.schedule.models import ClassSession, CourseClass, Term
+from campus_guide.schedule.pattern_indexes import assign_pattern_indexes, load_meeting_times
 from campus_guide.schedule.rows import MEETING_TIME_COLUMNS, ClassRow, check_date_order
 
 # Registrars write these where a class has no building, or no instructor yet.
@@ -48,12 +49,13 @@ def import_classes(path: Path, *, should_remove_missing: bool = False) -> dict[s
     class_counts = sync_rows(
         CourseClass, classes, removal_scope=scope if should_remove_missing else None
     )
+    stored_times = load_meeting_times()
     pattern_counts = sync_rows(
         ClassSession,
         (
             {"class_id": class_id, "pattern_index": index, **pattern}
             for class_id, patterns in patterns_by_class_id.items()
-            for index, pattern in enumerate(patterns)
+            for index, pattern in assign_pattern_indexes(patterns, stored_times[class_id]).items()
         ),
         preserved_columns={
             "building_id" if name == "building" else name for name in file.absent_columns

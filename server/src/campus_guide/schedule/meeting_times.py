@@ -35,6 +35,8 @@ WEEKDAY_BY_SPELLING = {
 SPELLING_PATTERN = re.compile("|".join(sorted(WEEKDAY_BY_SPELLING, key=len, reverse=True)))
 DAY_SEPARATOR_PATTERN = re.compile(r"(?:[\s,;/|&+.]|\band\b)+")
 DAY_RANGE_PATTERN = re.compile(r"([a-z]+)\.?\s*[-\u2013]\s*([a-z]+)\.?")
+# In single-letter notation, such as "MTWRFSU", a final "SU" is Saturday and Sunday.
+SINGLE_LETTER_WEEKEND_PATTERN = re.compile(r"(?!SU)M?T?W?R?F?SU")
 DAYS_ERROR = "must be weekdays such as 'MO WE', 'MWF', 'TR' or 'Tue/Thu', or TBA"
 
 TIME_PATTERN = re.compile(
@@ -53,6 +55,8 @@ def parse_days(text: str) -> list[Weekday]:
     """Return the weekdays in text, Monday first. The list is empty for TBA."""
     if is_unscheduled(text):
         return []
+    if SINGLE_LETTER_WEEKEND_PATTERN.fullmatch(text):
+        text = " ".join(text)
     folded_text = text.strip().casefold()
     if range_match := DAY_RANGE_PATTERN.fullmatch(folded_text):
         return _expand_day_range(range_match[1], range_match[2])

@@ -3,9 +3,9 @@ from datetime import time
 
 from sqlalchemy import select
 
+from campus_guide.buildings.references import BuildingSummary, find_buildings
 from campus_guide.campuses.models import Campus
 from campus_guide.database import db
-from campus_guide.directory.building_references import BuildingSummary, find_buildings
 from campus_guide.directory.models import Person
 from campus_guide.directory.profiles import build_profiles
 from campus_guide.directory.schemas import Person as PersonProfile

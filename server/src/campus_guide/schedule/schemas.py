@@ -3,7 +3,7 @@ from typing import Annotated
 
 from pydantic import Field, RootModel
 
-from campus_guide.api_model import ApiModel
+from campus_guide.api_model import ApiModel, QueryModel
 from campus_guide.directory.schemas import Person
 from campus_guide.schedule.meeting_times import Weekday
 
@@ -22,7 +22,7 @@ class TermList(RootModel[list[Term]]):
     pass
 
 
-class TermFilter(ApiModel):
+class TermFilter(QueryModel):
     term_id: str | None = Field(default=None, description="Omit it to cover all terms.")
 
 

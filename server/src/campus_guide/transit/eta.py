@@ -3,9 +3,9 @@
 from collections.abc import Mapping
 from dataclasses import dataclass
 
+from campus_guide.geometry.locations import measure_distance_m
 from campus_guide.transit.itinerary import CIRCUITY_FACTOR, build_itinerary
 from campus_guide.transit.map_matching import Progress, match_position
-from campus_guide.transit.polyline import measure_distance_m
 from campus_guide.transit.realtime import TripChange, VehiclePosition
 from campus_guide.transit.timetable import Timetable, Trip
 

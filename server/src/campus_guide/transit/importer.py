@@ -3,11 +3,12 @@
 from datetime import UTC, datetime
 from pathlib import Path
 
-from pydantic import HttpUrl, TypeAdapter, ValidationError
+from pydantic import TypeAdapter
 from sqlalchemy import delete, update
 
 from campus_guide.campuses.queries import get_campus_for_import
 from campus_guide.database import db
+from campus_guide.importing.cells import check_http_url
 from campus_guide.importing.errors import InvalidImportError
 from campus_guide.importing.row_sync import ImportCounts, sync_rows
 from campus_guide.transit.gtfs.reader import GtfsFeed, read_gtfs_feed
@@ -54,9 +55,9 @@ def _check_url(option_name: str, url: str | None) -> None:
     if not url:
         return
     try:
-        HttpUrl(url)
-    except ValidationError:
-        raise InvalidImportError(f"{option_name} must be an http(s) URL, got {url!r}") from None
+        check_http_url(url)
+    except ValueError as error:
+        raise InvalidImportError(f"{option_name} {error}, got {url!r}") from None
 
 
 def _sync_routes(campus_id: str, gtfs_feed: GtfsFeed) -> ImportCounts:

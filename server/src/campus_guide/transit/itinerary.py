@@ -5,9 +5,9 @@ from dataclasses import dataclass, replace
 from datetime import date
 from itertools import islice
 
+from campus_guide.geometry.locations import Coordinate, measure_distance_m
 from campus_guide.transit.map_matching import Progress
 from campus_guide.transit.patterns import Pattern
-from campus_guide.transit.polyline import Coordinate, measure_distance_m
 from campus_guide.transit.realtime import TripChange, VehiclePosition
 from campus_guide.transit.timetable import Timetable, Trip
 

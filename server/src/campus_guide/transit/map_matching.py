@@ -2,13 +2,10 @@
 
 from dataclasses import dataclass, replace
 
+from campus_guide.geometry.locations import Coordinate, measure_bearing, measure_distance_m
+from campus_guide.geometry.projection import calculate_turn_angle
 from campus_guide.transit.patterns import Pattern
-from campus_guide.transit.polyline import (
-    Coordinate,
-    Projection,
-    measure_bearing,
-    measure_distance_m,
-)
+from campus_guide.transit.polyline import LinePosition
 from campus_guide.transit.realtime import VehiclePosition
 from campus_guide.transit.timetable import Timetable, Trip
 
@@ -18,6 +15,8 @@ MAX_DETOUR_OFFSET_M = 400.0
 MAX_PULL_OUT_DELAY_S = 600
 # Within this distance of its last match, a bus facing the wrong way is only maneuvering.
 MAX_MANEUVER_DISTANCE_M = 100.0
+# Degrees between a bus's bearing and its path, beyond which it faces the wrong way.
+MAX_HEADING_ERROR = 100
 # A shorter movement may be GPS noise, so it gives no direction.
 MIN_MOVEMENT_M = 40.0
 
@@ -134,7 +133,7 @@ def _match_best_pattern(
 
 def _select_projection(
     pattern: Pattern,
-    projections: list[Projection],
+    projections: list[LinePosition],
     position: VehiclePosition,
     expected_m: float | None,
     is_tracked: bool,
@@ -174,4 +173,4 @@ def _select_lap(pattern: Pattern, distance_m: float, expected_m: float) -> float
 
 
 def _is_opposite_heading(bearing: float | None, heading: float) -> bool:
-    return bearing is not None and abs((bearing - heading + 180) % 360 - 180) > 100
+    return bearing is not None and abs(calculate_turn_angle(heading, bearing)) > MAX_HEADING_ERROR

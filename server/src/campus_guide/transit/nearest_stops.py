@@ -1,8 +1,8 @@
 from sqlalchemy import select
 
 from campus_guide.database import db
+from campus_guide.geometry.locations import METERS_PER_DEGREE, measure_distance_m
 from campus_guide.transit.models import BusRoute, BusStop
-from campus_guide.transit.polyline import METERS_PER_DEGREE, measure_distance_m
 from campus_guide.transit.schemas import BusRouteSummary, NearestStop
 
 MAX_STOP_COUNT = 3

@@ -5,7 +5,8 @@ from dataclasses import dataclass
 from functools import cached_property
 from itertools import accumulate
 
-from campus_guide.transit.polyline import Coordinate, Polyline, measure_distance_m
+from campus_guide.geometry.locations import Coordinate, measure_distance_m
+from campus_guide.transit.polyline import Polyline
 
 MAX_LOOP_GAP_M = 100.0
 # Generous, because operators move stops without redrawing shapes.

@@ -48,7 +48,9 @@ def poll_vehicle_positions(client: VehicleFeedClient, campus_id: str, url: str) 
     )
     _replace_vehicles(campus_id, estimates)
     feed.is_failing = False
-    feed.reported_at = _to_datetime(realtime.read_feed_time(message, current_time.timestamp()))
+    feed.reported_at = _convert_to_datetime(
+        realtime.read_feed_time(message, current_time.timestamp())
+    )
     db.session.commit()
 
 
@@ -86,10 +88,9 @@ def _load_trip_changes(feed: TransitFeed, current_time: datetime) -> list[realti
 
 def _load_progress(campus_id: str) -> dict[str, Progress]:
     rows = db.session.execute(select(Vehicle.id, Vehicle.progress).filter_by(campus_id=campus_id))
+    id_prefix = qualify_id(campus_id, "")
     return {
-        vehicle_id.removeprefix(qualify_id(campus_id, "")): PROGRESS_ADAPTER.validate_python(
-            progress
-        )
+        vehicle_id.removeprefix(id_prefix): PROGRESS_ADAPTER.validate_python(progress)
         for vehicle_id, progress in rows
         if progress
     }
@@ -105,7 +106,7 @@ def _replace_vehicles(campus_id: str, estimates: list[VehicleEstimate]) -> None:
             "lng": estimate.position.point[0],
             "lat": estimate.position.point[1],
             "heading": round(estimate.heading) % 360,
-            "updated_at": _to_datetime(estimate.position.timestamp),
+            "updated_at": _convert_to_datetime(estimate.position.timestamp),
             "progress": asdict(estimate.progress) if estimate.progress else None,
         }
         for estimate in estimates
@@ -116,8 +117,8 @@ def _replace_vehicles(campus_id: str, estimates: list[VehicleEstimate]) -> None:
             "visit_index": visit_index,
             "route_id": qualify_id(campus_id, arrival.route_id),
             "stop_id": qualify_id(campus_id, arrival.stop_id),
-            "arrives_at": _to_datetime(arrival.arrival_time),
-            "departs_at": _to_datetime(arrival.departure_time),
+            "arrives_at": _convert_to_datetime(arrival.arrival_time),
+            "departs_at": _convert_to_datetime(arrival.departure_time),
         }
         for estimate in estimates
         for visit_index, arrival in enumerate(estimate.arrivals)
@@ -128,5 +129,5 @@ def _replace_vehicles(campus_id: str, estimates: list[VehicleEstimate]) -> None:
         db.session.execute(insert(Arrival), arrival_rows)
 
 
-def _to_datetime(timestamp: float) -> datetime:
+def _convert_to_datetime(timestamp: float) -> datetime:
     return datetime.fromtimestamp(int(timestamp), UTC)

@@ -1,31 +1,16 @@
 """Linear referencing: positions along a bus path, in metres."""
 
-import math
 from collections.abc import Sequence
 from dataclasses import dataclass
 
 import numpy as np
 
-Coordinate = tuple[float, float]
-"""Longitude and latitude, in GeoJSON order."""
-
-METERS_PER_DEGREE = 111_195.0
-
-
-def measure_distance_m(start: Coordinate, end: Coordinate) -> float:
-    """Return the straight-line distance, accurate over the extent of a city."""
-    longitude_scale = math.cos(math.radians((start[1] + end[1]) / 2))
-    return METERS_PER_DEGREE * math.hypot((end[0] - start[0]) * longitude_scale, end[1] - start[1])
-
-
-def measure_bearing(start: Coordinate, end: Coordinate) -> float:
-    """Return the direction from `start` to `end`, in degrees clockwise from north."""
-    eastward = (end[0] - start[0]) * math.cos(math.radians(start[1]))
-    return math.degrees(math.atan2(eastward, end[1] - start[1])) % 360
+from campus_guide.geometry.locations import Coordinate
+from campus_guide.geometry.projection import Projection
 
 
 @dataclass(frozen=True)
-class Projection:
+class LinePosition:
     """A point on a polyline that is locally nearest to another point."""
 
     distance_m: float
@@ -39,7 +24,7 @@ class Polyline:
         points = np.array(coordinates, dtype=float)
         is_distinct = np.append(True, np.diff(points, axis=0).any(axis=1))
         self._coordinates = points[is_distinct]
-        self._scale = METERS_PER_DEGREE * np.array([math.cos(math.radians(points[0, 1])), 1.0])
+        self._scale = Projection.at_latitude(points[0, 1]).meters_per_degree
         self._vertices = self._coordinates * self._scale
         self._segments = np.diff(self._vertices, axis=0)
         self._segment_lengths_m = np.hypot(self._segments[:, 0], self._segments[:, 1])
@@ -47,7 +32,7 @@ class Polyline:
         self._vertex_distances_m = np.append(0.0, np.cumsum(self._segment_lengths_m))
         self.length_m = float(self._vertex_distances_m[-1])
 
-    def find_projections(self, point: Coordinate) -> list[Projection]:
+    def find_projections(self, point: Coordinate) -> list[LinePosition]:
         """Return one projection for each time the line passes `point`, nearest first."""
         vectors = np.array(point) * self._scale - self._vertices[:-1]
         fractions = (vectors * self._segments).sum(axis=1) / self._segment_lengths_m**2
@@ -63,7 +48,7 @@ class Polyline:
 
         distances_m = self._vertex_distances_m[:-1] + fractions * self._segment_lengths_m
         projections = [
-            Projection(float(distances_m[i]), float(offsets_m[i]), float(self._headings[i]))
+            LinePosition(float(distances_m[i]), float(offsets_m[i]), float(self._headings[i]))
             for i in np.flatnonzero(is_minimum)
         ]
         return sorted(projections, key=lambda projection: projection.offset_m)

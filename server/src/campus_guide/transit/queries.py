@@ -8,7 +8,8 @@ from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import undefer_group
 
 from campus_guide.database import db
-from campus_guide.errors import ApiError, NotFoundError
+from campus_guide.errors import ApiError
+from campus_guide.records import filter_by_campus, get_record
 from campus_guide.transit import schemas
 from campus_guide.transit.feed_status import find_feed_delays
 from campus_guide.transit.models import Arrival, BusRoute, BusStop, Vehicle
@@ -25,31 +26,21 @@ class FeedUnavailableError(ApiError):
 
 
 def list_bus_routes(campus_id: str | None) -> Sequence[BusRoute]:
-    statement = select(BusRoute).options(undefer_group("paths"))
-    if campus_id is not None:
-        statement = statement.filter_by(campus_id=campus_id)
+    statement = filter_by_campus(select(BusRoute).options(undefer_group("paths")), campus_id)
     return db.session.scalars(statement.order_by(BusRoute.campus_id, BusRoute.sort_order)).all()
 
 
 def list_bus_stops(campus_id: str | None) -> Sequence[BusStop]:
-    statement = select(BusStop).order_by(BusStop.id)
-    if campus_id is not None:
-        statement = statement.filter_by(campus_id=campus_id)
+    statement = filter_by_campus(select(BusStop).order_by(BusStop.id), campus_id)
     return db.session.scalars(statement).all()
 
 
 def get_bus_route(route_id: str) -> BusRoute:
-    bus_route = db.session.get(BusRoute, route_id)
-    if bus_route is None:
-        raise NotFoundError("bus_route", route_id)
-    return bus_route
+    return get_record(BusRoute, route_id, "bus_route")
 
 
 def get_bus_stop(stop_id: str) -> BusStop:
-    bus_stop = db.session.get(BusStop, stop_id)
-    if bus_stop is None:
-        raise NotFoundError("bus_stop", stop_id)
-    return bus_stop
+    return get_record(BusStop, stop_id, "bus_stop")
 
 
 def list_vehicles(

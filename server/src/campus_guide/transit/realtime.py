@@ -7,7 +7,7 @@ from datetime import date
 from google.protobuf.message import DecodeError
 from google.transit.gtfs_realtime_pb2 import FeedHeader, FeedMessage, TripDescriptor, TripUpdate
 
-from campus_guide.transit.polyline import Coordinate
+from campus_guide.geometry.locations import Coordinate
 
 
 class InvalidFeedError(Exception):

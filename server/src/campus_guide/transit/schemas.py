@@ -2,7 +2,7 @@ from typing import Annotated
 
 from pydantic import Field, RootModel
 
-from campus_guide.api_model import ApiModel, Timestamp
+from campus_guide.api_model import ApiModel, QueryModel, Timestamp
 
 Path = list[Annotated[list[float], Field(min_length=2, max_length=2)]]
 FeedDelayFlag = Annotated[bool, Field(description="The operator's feed is failing or behind.")]
@@ -61,7 +61,7 @@ class Arrival(ApiModel):
     is_feed_delayed: FeedDelayFlag
 
 
-class BusRouteFilter(ApiModel):
+class BusRouteFilter(QueryModel):
     route_id: str | None = Field(default=None, description="Omit it to cover all routes.")
 
 

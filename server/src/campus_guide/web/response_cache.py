@@ -48,6 +48,11 @@ class ResponseCache:
         self.get_body.cache_clear()
 
 
+def get_response_cache() -> ResponseCache:
+    cache: ResponseCache = current_app.extensions["response_cache"]
+    return cache
+
+
 def _build_response(body: CachedBody) -> Response:
     headers = [
         ("ETag", body.etag),
@@ -72,7 +77,7 @@ def cache_response(ttl_s: int = 5) -> Callable[[Callable[..., Any]], Callable[..
     def decorate_view(view: Callable[..., Any]) -> Callable[..., Response]:
         @wraps(view)
         def serve_cached_response(**view_arguments: Any) -> Response:
-            cache: ResponseCache = current_app.extensions["response_cache"]
+            cache = get_response_cache()
             body = cache.get_body(request.full_path, lambda: view(**view_arguments), ttl_s)
             return _build_response(body)
 

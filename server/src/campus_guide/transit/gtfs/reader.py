@@ -6,12 +6,12 @@ from dataclasses import dataclass
 from datetime import date
 from pathlib import Path
 
+from campus_guide.geometry.locations import Coordinate
 from campus_guide.importing.errors import InvalidImportError
 from campus_guide.transit.gtfs import rows
 from campus_guide.transit.gtfs.archive import GtfsArchive, open_gtfs_archive
 from campus_guide.transit.gtfs.route_summary import RouteSummary, summarize_route
 from campus_guide.transit.patterns import Pattern, build_pattern
-from campus_guide.transit.polyline import Coordinate
 from campus_guide.transit.timetable import Service, Timetable, Trip
 
 

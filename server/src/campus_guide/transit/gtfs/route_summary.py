@@ -5,9 +5,9 @@ from dataclasses import dataclass
 
 from shapely import LineString, MultiLineString
 
+from campus_guide.geometry.locations import METERS_PER_DEGREE, Coordinate
 from campus_guide.transit.gtfs.rows import RouteRow
 from campus_guide.transit.patterns import Pattern
-from campus_guide.transit.polyline import METERS_PER_DEGREE, Coordinate
 
 DEFAULT_COLORS = ("#1565C0", "#2E7D32", "#AD1457", "#6A1B9A", "#00838F", "#D84315", "#5D4037")
 SIMPLIFY_TOLERANCE_DEGREES = 1.5 / METERS_PER_DEGREE

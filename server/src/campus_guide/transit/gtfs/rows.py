@@ -3,11 +3,10 @@
 import re
 from datetime import date
 from typing import Annotated, ClassVar
-from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, BeforeValidator, Field
+from pydantic import BeforeValidator, Field
 
-from campus_guide.importing.cells import LatitudeCell, LongitudeCell
+from campus_guide.importing.cells import LatitudeCell, LongitudeCell, TimezoneCell
 from campus_guide.importing.csv_file import CsvRow
 
 TIME_PATTERN = re.compile(r"(\d{1,3}):([0-5]\d):([0-5]\d)")
@@ -28,12 +27,6 @@ def parse_date(text: str) -> date:
         raise ValueError("must be a date such as 20270131") from None
 
 
-def validate_timezone(name: str) -> str:
-    if name not in available_timezones():
-        raise ValueError("must be an IANA time zone such as America/Chicago")
-    return name
-
-
 TimeSeconds = Annotated[int, BeforeValidator(parse_time_s)]
 ServiceDate = Annotated[date, BeforeValidator(parse_date)]
 
@@ -43,7 +36,7 @@ class GtfsRow(CsvRow):
 
 
 class AgencyRow(GtfsRow):
-    agency_timezone: Annotated[str, AfterValidator(validate_timezone)]
+    agency_timezone: TimezoneCell
 
 
 class RouteRow(GtfsRow):

@@ -4,23 +4,18 @@ import math
 from bisect import bisect_right
 from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import NamedTuple
 
 import numpy as np
 import shapely
+from numpy.typing import NDArray
 from shapely.geometry.base import BaseGeometry
 
-from campus_guide.routing.path_data import FloatArray
+from campus_guide.geometry.locations import METERS_PER_DEGREE
 
-METERS_PER_DEGREE_LATITUDE = 111_195
+FloatArray = NDArray[np.float64]
 
 # (east, north) in meters.
 PlanePoint = tuple[float, float]
-
-
-class Location(NamedTuple):
-    lng: float
-    lat: float
 
 
 @dataclass(frozen=True)
@@ -31,7 +26,7 @@ class Projection:
 
     @classmethod
     def at_latitude(cls, latitude: float) -> "Projection":
-        return cls(METERS_PER_DEGREE_LATITUDE * np.array([math.cos(math.radians(latitude)), 1]))
+        return cls(METERS_PER_DEGREE * np.array([math.cos(math.radians(latitude)), 1]))
 
     def project(self, locations: FloatArray) -> FloatArray:
         return locations * self.meters_per_degree

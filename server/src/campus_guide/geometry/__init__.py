@@ -1,0 +1,1 @@
+"""Distances, bearings and projections, shared by the map, routing and transit."""
