@@ -5,10 +5,14 @@ from flask.testing import FlaskClient
 from hypothesis import HealthCheck, settings
 from sqlalchemy import event, text
 
+from campus_guide.campuses.models import Campus
 from campus_guide.cli import cli
 from campus_guide.database import Base, db
+from campus_guide.routing.router_cache import RouterCache
 from campus_guide.services import Services
 from tests.support.application import create_temporary_app
+from tests.support.osm_files import OsmBuilder
+from tests.support.records import create_campus
 
 settings.register_profile(
     "seeded", derandomize=True, deadline=None, suppress_health_check=[HealthCheck.too_slow]
@@ -37,7 +41,9 @@ def migrated_app():
 def app(migrated_app):
     """The application in an app context, with empty tables and no integration configured."""
     original_config = migrated_app.extensions["config"]
-    migrated_app.extensions.update(services=Services(), config=original_config.model_copy())
+    migrated_app.extensions.update(
+        services=Services(), config=original_config.model_copy(), router_cache=RouterCache()
+    )
     migrated_app.extensions["response_cache"].clear()
     with migrated_app.app_context():
         yield migrated_app
@@ -104,3 +110,21 @@ def record_queries(app):
             event.remove(db.engine, "before_cursor_execute", append_statement)
 
     return record_statements
+
+
+@pytest.fixture
+def osm():
+    return OsmBuilder()
+
+
+@pytest.fixture
+def import_osm(run_command, tmp_path):
+    """Run `import osm` on an OsmBuilder, creating the campus if needed."""
+
+    def import_builder(builder, *options, campus_id="north"):
+        if db.session.get(Campus, campus_id) is None:
+            create_campus(campus_id)
+        path = builder.write_file(tmp_path / f"{campus_id}.osm")
+        return run_command("import", "osm", "--campus", campus_id, path, *options)
+
+    return import_builder

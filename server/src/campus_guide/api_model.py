@@ -1,10 +1,19 @@
 """Base classes and field types of request and response schemas."""
 
+import re
 from collections import Counter
 from datetime import UTC, datetime
 from typing import Annotated, Protocol, TypeVar
 
-from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, model_validator
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    Field,
+    model_validator,
+)
 from pydantic.alias_generators import to_camel
 
 ENTITY_ID_PATTERN = r"^[A-Za-z0-9][\w.:-]*$"
@@ -43,7 +52,15 @@ def _convert_to_utc(value: datetime) -> datetime:
     return value.astimezone(UTC)
 
 
+def _refuse_number(value: object) -> object:
+    """Pydantic would read 20270111 as Unix seconds, a time in 1970."""
+    if re.fullmatch(r"[+-]?[\d.]+", str(value).strip()):
+        raise ValueError(f"must be an ISO 8601 time such as 2027-01-11T09:00:00Z, got {value!r}")
+    return value
+
+
 Timestamp = Annotated[AwareDatetime, AfterValidator(_convert_to_utc)]
+TimestampInput = Annotated[Timestamp, BeforeValidator(_refuse_number)]
 EntityId = Annotated[str, Field(min_length=1, max_length=100, pattern=ENTITY_ID_PATTERN)]
 WebUrl = Annotated[str, Field(max_length=2000, pattern=r"^https?://[^\s/]+(/\S*)?$")]
 Title = Annotated[str, Field(min_length=1, max_length=200)]

@@ -83,7 +83,7 @@ def test_overlong_alert_id_is_refused(back_office):
     assert back_office.publish_alert(build_emergency(), "a" * 101).status_code == 422
 
 
-@pytest.mark.parametrize("category", ["it-services", "chemical spill"])
+@pytest.mark.parametrize("category", ["it-services", "chemical spill", "Fire & smoke"])
 def test_emergency_accepts_any_category(back_office, category):
     assert back_office.publish_alert(build_emergency(category=category)).status_code == 200
 

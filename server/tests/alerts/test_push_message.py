@@ -94,7 +94,7 @@ def test_payload_stays_under_4_kb(fragment):
     message = build_message(
         id="a" + "\U0001d41a" * 99,
         campus_id="c" * 100,
-        category="\U0001d41a" * 50,
+        category=fragment * 50,
         campus_name=long_text,
         title=long_text,
         body=long_text,

@@ -1,6 +1,5 @@
 import pytest
 
-from tests.support.map_fixtures import import_osm, osm, reset_router_cache  # noqa: F401
 from tests.support.records import create_campus
 
 

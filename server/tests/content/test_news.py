@@ -71,3 +71,10 @@ def test_publish_news_names_invalid_field(publisher, field_name, value):
     response = publish_news(publisher, "a", **{field_name: value})
 
     assert list(response.json["details"]) == [field_name]
+
+
+@pytest.mark.parametrize("published_at", ["20270111", 20270111])
+def test_publish_news_item_rejects_number_as_time(publisher, published_at):
+    response = publisher.put("/admin/news/a", json=build_news_body(publishedAt=published_at))
+
+    assert list(response.json["details"]) == ["publishedAt"]

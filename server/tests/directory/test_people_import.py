@@ -135,3 +135,11 @@ def test_directory_answers_with_old_data_during_import(client, write_file):
     import_people(write_file("people.csv", "id,type,name\nada,faculty,Ada Lovelace\n"))
 
     assert client.get("/people?query=ada").json["items"][0]["name"] == "Ada Byron"
+
+
+def test_import_accepts_name_that_folding_lengthens(client):
+    name = "\N{SQUARE CORPORATION}" * 200
+
+    create_person("company", name=name)
+
+    assert client.get("/people/company").json["name"] == name

@@ -114,6 +114,7 @@ def test_import_parking_rejects_id_of_other_campus(import_lots):
             "geometry must have [lng, lat]",
         ),
         (build_lot("b", "Polygon", [[point[::-1] for point in RING]]), "coordinates must be [lng,"),
+        (build_lot("b", "Polygon", [[[10**400, 0], *RING]]), "geometry must be a GeoJSON Polygon"),
         ("text", "must be a GeoJSON Feature"),
     ],
 )

@@ -17,6 +17,10 @@ def test_malformed_body_is_422(client, body):
     assert (response.status_code, response.json["code"]) == (422, "invalid_input")
 
 
+def test_error_about_whole_body_names_body(client):
+    assert list(client.post("/auth/verify", json=[]).json["details"]) == ["body"]
+
+
 def test_oversized_body_is_413(client):
     response = client.post("/auth/verify", data=" " * (MAX_BODY_BYTES + 1))
 

@@ -6,12 +6,11 @@ from campus_guide.osm.paths import extract_paths
 from campus_guide.osm.reader import read_osm_file
 from campus_guide.routing.building_site import BuildingSite
 from campus_guide.routing.router import Router
-from tests.support.map_fixtures import import_osm, osm, reset_router_cache  # noqa: F401
 from tests.support.osm_files import convert_to_lng_lat
 
 
 @pytest.fixture
-def find_route(osm, tmp_path):  # noqa: F811
+def find_route(osm, tmp_path):
     """Route over the `osm` fixture. Each end is a point in meters or a building's name."""
 
     def convert_end(end):

@@ -110,6 +110,18 @@ def test_get_route_keeps_small_campus_beside_large_one(client, library_id, impor
     assert request_route(client, (0, 0), (100, 0)).json["distanceM"] == 100
 
 
+def test_campus_with_zero_length_path_leaves_other_campus_intact(client, osm, import_osm):
+    osm.add_path((0, 0), (500, 0))
+    osm.add_path((100, 30), (110, 30))
+    import_osm(osm)
+    waterfront = OsmBuilder()
+    # The points differ by less than the 1 cm resolution of OpenStreetMap coordinates.
+    waterfront.add_path((0, 5000), (0.001, 5000))
+    import_osm(waterfront, campus_id="waterfront")
+
+    assert request_route(client, (105, 29), (400, 0)).status_code == 200
+
+
 def test_get_route_returns_404_when_only_stairs_connect_ends(client, osm, import_osm):
     osm.add_path((0, 0), (100, 0), highway="steps")
     import_osm(osm)

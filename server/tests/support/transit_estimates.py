@@ -7,7 +7,11 @@ from campus_guide.transit.eta import VehicleEstimate, estimate_vehicles
 from campus_guide.transit.gtfs.reader import read_gtfs_feed
 from campus_guide.transit.realtime import TripChange, VehiclePosition
 from campus_guide.transit.timetable import Timetable
-from tests.support.transit_feeds import to_coordinate, to_timestamp, write_gtfs_archive
+from tests.support.transit_feeds import (
+    convert_to_coordinate,
+    convert_to_timestamp,
+    write_gtfs_archive,
+)
 
 
 def build_timetable(directory: Path, **tables: str | None) -> Timetable:
@@ -28,9 +32,9 @@ def build_position(
         route_id=route_id,
         trip_id=trip_id,
         start_time=None,
-        point=to_coordinate(east_m, north_m),
+        point=convert_to_coordinate(east_m, north_m),
         bearing=bearing,
-        timestamp=to_timestamp(local_time, local_date),
+        timestamp=convert_to_timestamp(local_time, local_date),
     )
 
 

@@ -21,26 +21,26 @@ NORTH, EAST, SOUTH, WEST = 0, 90, 180, 270
 SQUARE_CORNERS = [(0, 0), (900, 0), (900, 900), (0, 900), (0, 0)]
 
 
-def to_coordinate(east_m: float, north_m: float) -> Coordinate:
+def convert_to_coordinate(east_m: float, north_m: float) -> Coordinate:
     longitude_scale = METERS_PER_DEGREE * math.cos(math.radians(ORIGIN_LAT))
     return ORIGIN_LNG + east_m / longitude_scale, ORIGIN_LAT + north_m / METERS_PER_DEGREE
 
 
-def to_timestamp(local_time: str, local_date: str = "2027-03-01") -> float:
+def convert_to_timestamp(local_time: str, local_date: str = "2027-03-01") -> float:
     local_datetime = datetime.fromisoformat(f"{local_date}T{local_time}")
     return local_datetime.replace(tzinfo=ZoneInfo("America/Chicago")).timestamp()
 
 
 def build_stops_table(**stops: tuple[float, float]) -> str:
     return "stop_id,stop_name,stop_lon,stop_lat\n" + "".join(
-        "{},Stop {},{},{}\n".format(stop_id, stop_id, *to_coordinate(*point))
+        "{},Stop {},{},{}\n".format(stop_id, stop_id, *convert_to_coordinate(*point))
         for stop_id, point in stops.items()
     )
 
 
 def build_shapes_table(**shapes: list[tuple[int, int]]) -> str:
     return "shape_id,shape_pt_sequence,shape_pt_lon,shape_pt_lat\n" + "".join(
-        "{},{},{},{}\n".format(shape_id, index, *to_coordinate(*point))
+        "{},{},{},{}\n".format(shape_id, index, *convert_to_coordinate(*point))
         for shape_id, points in shapes.items()
         for index, point in enumerate(points)
     )
@@ -83,7 +83,7 @@ def write_gtfs_archive(directory: Path, entry_prefix: str = "", **tables: str | 
 def build_vehicle_entity(
     east_m: float = 225, north_m: float = 0, vehicle_id: str = "bus-1", **fields: Any
 ) -> dict[str, Any]:
-    lng, lat = to_coordinate(east_m, north_m)
+    lng, lat = convert_to_coordinate(east_m, north_m)
     vehicle = {
         "vehicle": {"id": vehicle_id},
         "trip": {"route_id": "loop"},

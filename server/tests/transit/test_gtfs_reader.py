@@ -73,6 +73,18 @@ def test_times_may_pass_midnight_or_be_blank(read_feed):
     assert feed.timetable.trips["first"].timepoint_departures_s == [86340, None, 90000, None]
 
 
+def test_times_may_lack_seconds(read_feed):
+    feed = read_feed(stop_times=build_stop_times_table(first="A@8:05 B"))
+
+    assert feed.timetable.trips["first"].start_time_s == 8 * 3600 + 5 * 60
+
+
+def test_repeated_stop_time_row_counts_once(read_feed):
+    feed = read_feed(stop_times=DEFAULT_TABLES["stop_times"] * 2)
+
+    assert feed.timetable.patterns[0].stop_ids == ["A", "B", "C", "D", "A"]
+
+
 def test_route_without_a_short_name_gets_initials(read_feed):
     feed = read_feed(routes="route_id,route_long_name\nloop,Barry's Corner\n")
 

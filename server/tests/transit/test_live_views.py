@@ -10,7 +10,7 @@ from tests.support.transit_feeds import (
     build_feed_message,
     build_stop_times_table,
     build_vehicle_entity,
-    to_timestamp,
+    convert_to_timestamp,
     write_gtfs_archive,
 )
 from tests.support.transit_records import (
@@ -21,7 +21,7 @@ from tests.support.transit_records import (
     poll_message,
 )
 
-CURRENT_TIME = to_timestamp("08:02")
+CURRENT_TIME = convert_to_timestamp("08:02")
 VEHICLES_PATH = "/routes/north:loop/vehicles"
 ARRIVALS_PATH = "/stops/north:B/arrivals"
 LIVE_PATHS = ["/vehicles", VEHICLES_PATH, ARRIVALS_PATH, "/routes/north:loop/arrivals"]

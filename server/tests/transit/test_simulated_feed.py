@@ -6,7 +6,7 @@ from campus_guide_dev.demo.buses import load_demo_buses
 from campus_guide_dev.demo.site_plans.models import CAMPUS_IDS
 from campus_guide_dev.fakes.buses import FEED_URLS, FakeVehicleFeedClient, FeedMode
 from tests.support.records import create_campus
-from tests.support.transit_feeds import to_timestamp
+from tests.support.transit_feeds import convert_to_timestamp
 
 
 @pytest.fixture(autouse=True)
@@ -26,7 +26,7 @@ def poll_simulated_feeds(mode):
 
 @pytest.mark.parametrize("local_time", ["03:30", "23:59"])
 def test_every_demo_stop_has_an_arrival_at_any_hour(client, time_machine, local_time):
-    time_machine.move_to(to_timestamp(local_time))
+    time_machine.move_to(convert_to_timestamp(local_time))
 
     poll_simulated_feeds(FeedMode.LIVE)
 
@@ -36,7 +36,7 @@ def test_every_demo_stop_has_an_arrival_at_any_hour(client, time_machine, local_
 
 
 def test_approaching_mode_puts_a_bus_one_minute_from_the_third_stop(client, time_machine):
-    time_machine.move_to(to_timestamp("12:00"), tick=False)
+    time_machine.move_to(convert_to_timestamp("12:00"), tick=False)
 
     poll_simulated_feeds(FeedMode.APPROACHING)
 

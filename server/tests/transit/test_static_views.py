@@ -1,14 +1,14 @@
 import pytest
 
 from campus_guide.transit.nearest_stops import find_nearest_stops
-from tests.support.transit_feeds import DEFAULT_TABLES, build_stops_table, to_coordinate
+from tests.support.transit_feeds import DEFAULT_TABLES, build_stops_table, convert_to_coordinate
 from tests.support.transit_records import create_transit_feed
 
 pytestmark = pytest.mark.usefixtures("app")
 
 
 def find_stops_near(east_m, north_m):
-    lng, lat = to_coordinate(east_m, north_m)
+    lng, lat = convert_to_coordinate(east_m, north_m)
     return find_nearest_stops(lat, lng)
 
 
@@ -17,7 +17,7 @@ def test_route_has_its_names_color_path_and_qualified_stop_ids(client, tmp_path)
 
     (bus_route,) = client.get("/routes?campusId=north").json
 
-    assert bus_route.pop("path")[1] == pytest.approx(to_coordinate(900, 0))
+    assert bus_route.pop("path")[1] == pytest.approx(convert_to_coordinate(900, 0))
     assert bus_route == {
         "id": "north:loop",
         "campusId": "north",

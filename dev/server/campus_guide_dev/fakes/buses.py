@@ -12,6 +12,7 @@ from campus_guide.integrations.http import UpstreamError
 from campus_guide.integrations.vehicle_feed import VehicleFeedClient
 from campus_guide.services import Services
 from campus_guide.transit.polling import poll_vehicle_positions
+from campus_guide.web.response_cache import get_response_cache
 from campus_guide_dev.demo.site_plans.models import CAMPUS_IDS
 from campus_guide_dev.fakes import bus_simulation
 
@@ -76,7 +77,7 @@ def install_fake(app: Flask, services: Services) -> None:
             if change.campus_id in (None, campus_id):
                 client.modes[campus_id] = change.mode
                 poll_vehicle_positions(client, campus_id, url)
-        app.extensions["response_cache"].clear()
+        get_response_cache().clear()
         return client.modes
 
     app.add_url_rule("/dev/buses", view_func=change_feed_mode, methods=["POST"])

@@ -14,6 +14,7 @@ DEFAULT_ALL_CLEAR_MESSAGE = "This emergency alert has been cancelled."
 MAX_TITLE_BYTES = 250
 MAX_BODY_BYTES = 1000
 MAX_CAMPUS_NAME_BYTES = 80
+MAX_CATEGORY_BYTES = 200
 
 
 def get_delivery_deadline(delivery: Delivery) -> datetime:
@@ -47,7 +48,7 @@ def build_push_message(delivery: Delivery) -> PushMessage:
             "alertId": alert.id,
             "campusId": alert.campus_id,
             "severity": alert.severity,
-            "category": alert.category,
+            "category": truncate_text(alert.category, MAX_CATEGORY_BYTES),
             "title": title,
             "body": body,
             "status": "cancelled" if is_all_clear else "active",

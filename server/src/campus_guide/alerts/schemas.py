@@ -4,7 +4,7 @@ from pydantic import Field, RootModel, ValidationInfo, field_validator
 
 from campus_guide.alerts.categories import CATEGORIES, Severity
 from campus_guide.alerts.models import AlertStatus, DeliveryKind
-from campus_guide.api_model import ApiModel, RequestModel, Timestamp, Title
+from campus_guide.api_model import ApiModel, RequestModel, TimestampInput, Title
 
 MAX_MESSAGE_LENGTH = 5000
 
@@ -40,10 +40,10 @@ class AlertCategoryList(RootModel[list[AlertCategory]]):
 class AlertInput(RequestModel):
     campus_id: str | None = Field(default=None, description="Null for the whole university.")
     severity: Severity
-    category: str = Field(min_length=1, max_length=50, pattern=r"^[\w -]+$")
+    category: str = Field(min_length=1, max_length=50)
     title: Title
     body: str = Field(max_length=MAX_MESSAGE_LENGTH)
-    expires_at: Timestamp | None = None
+    expires_at: TimestampInput | None = None
 
     @field_validator("category")
     @classmethod

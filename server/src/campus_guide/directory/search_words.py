@@ -10,6 +10,8 @@ LETTER_FOLDS = str.maketrans(
 )
 # "%" and "_" are word characters, so that a query treats them as text.
 WORD_PATTERN = re.compile(r"[\w%]+")
+# PostgreSQL refuses a lexeme over 2,046 bytes, and folding can lengthen a word.
+MAX_LEXEME_LENGTH = 500
 
 
 def fold_text(text: str) -> str:
@@ -37,7 +39,7 @@ def build_search_vector(text: str, person_type: str) -> str:
     for token in fold_text(text).split():
         parts = WORD_PATTERN.findall(token)
         words.update(parts, ["".join(parts)])
-    return " ".join(sorted(words)).strip()
+    return " ".join(sorted(word[:MAX_LEXEME_LENGTH] for word in words)).strip()
 
 
 def generate_single_edits(word: str) -> set[str]:

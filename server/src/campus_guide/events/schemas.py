@@ -1,14 +1,14 @@
 from pydantic import Field
 
-from campus_guide.api_model import ApiModel, RequestModel, Timestamp, Title
+from campus_guide.api_model import ApiModel, RequestModel, Timestamp, TimestampInput, Title
 from campus_guide.paging import Page
 
 
 class EventInput(RequestModel):
     campus_id: str
     title: Title
-    start: Timestamp
-    end: Timestamp
+    start: TimestampInput
+    end: TimestampInput
     is_all_day: bool = Field(
         default=False, description="If true, start and end move to the campus's midnights."
     )

@@ -1,6 +1,6 @@
 from pydantic import Field
 
-from campus_guide.api_model import ApiModel, RequestModel, Timestamp, Title, WebUrl
+from campus_guide.api_model import ApiModel, RequestModel, Timestamp, TimestampInput, Title, WebUrl
 from campus_guide.paging import Page
 
 
@@ -10,7 +10,7 @@ class NewsItemInput(RequestModel):
     summary: str = Field(max_length=500)
     body: str = Field(min_length=1, max_length=30_000, description="Plain text.")
     image_url: WebUrl | None = None
-    published_at: Timestamp = Field(description="The item is hidden until this time.")
+    published_at: TimestampInput = Field(description="The item is hidden until this time.")
     url: WebUrl
 
 

@@ -20,6 +20,8 @@ from campus_guide.importing.text_file import read_text_file
 
 MAX_FILE_SIZE_MB = 20
 WORLD_BOUNDS = shapely.box(-180, -90, 180, 90)
+# shapely's `shape` does not validate its input.
+GEOMETRY_ERRORS = (ShapelyError, AttributeError, LookupError, OverflowError, TypeError, ValueError)
 
 
 def _check_text(text: str) -> str:
@@ -58,7 +60,7 @@ class ParkingFeature(BaseModel):
     def parse_polygon(cls, value: Any) -> shapely.Polygon:
         try:
             parts = shapely.get_parts(shapely.force_2d(shape(value)))
-        except (ShapelyError, AttributeError, LookupError, TypeError, ValueError):
+        except GEOMETRY_ERRORS:
             raise ValueError("must be a GeoJSON Polygon") from None
         if len(parts) != 1 or not isinstance(polygon := parts[0], shapely.Polygon):
             raise ValueError("must be one Polygon")

@@ -51,7 +51,7 @@ def build_edge_lists(campus_paths: Sequence[PathData]) -> list[EdgeList]:
         lengths_m = np.bincount(
             segment_components[first_segment:end_segment], weights=_measure_segments(campus)
         )
-        is_main = lengths_m >= MIN_COMPONENT_LENGTH_RATIO * lengths_m.max()
+        is_main = lengths_m > MIN_COMPONENT_LENGTH_RATIO * lengths_m.max()
         main_components.update(np.flatnonzero(is_main).tolist())
         first_segment = end_segment
 

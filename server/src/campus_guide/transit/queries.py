@@ -19,7 +19,7 @@ STOP_ARRIVAL_COUNT = 3
 
 
 class FeedUnavailableError(ApiError):
-    """Takes the place of an empty list, which would claim that no bus is running."""
+    """Replaces an empty list, which would claim that no bus is running."""
 
     def __init__(self) -> None:
         super().__init__(503, "feed_unavailable", "The bus operator's live feed is unavailable")

@@ -33,7 +33,7 @@ def _serialize_error(error: ApiError) -> Response:
 def _handle_schema_error(error: HTTPError) -> Response:
     """Flatten APIFlask's {location: {field: [reason]}} into {field: [reason]}."""
     reasons_by_field = {
-        field_name: reasons
+        "body" if field_name == "_schema" else field_name: reasons
         for location_errors in dict(error.detail).values()
         for field_name, reasons in location_errors.items()
     }

@@ -50,7 +50,7 @@ def _extract_tables(path: Path) -> dict[str, bytes]:
             # The shallowest entry of each name comes last, so it replaces any stray copy.
             entries = {
                 name: entry
-                for entry in sorted(zip_file.infolist(), key=lambda e: -e.filename.count("/"))
+                for entry in sorted(zip_file.infolist(), key=lambda item: -item.filename.count("/"))
                 if (name := PurePosixPath(entry.filename).name) in REQUIRED_TABLES + OPTIONAL_TABLES
             }
             if missing_names := [name for name in REQUIRED_TABLES if name not in entries]:

@@ -99,7 +99,8 @@ def _read_trips(
     for row in trip_rows:
         if row.route_id not in route_ids:
             trip_rows.reject_row(f"route_id {row.route_id!r} is not in routes.txt")
-        stop_times = sorted(stop_times_by_trip[row.trip_id], key=lambda item: item.stop_sequence)
+        distinct_stop_times = dict.fromkeys(stop_times_by_trip[row.trip_id])
+        stop_times = sorted(distinct_stop_times, key=lambda item: item.stop_sequence)
         stop_ids = [stop_time.stop_id for stop_time in stop_times]
         stop_points = [stops[stop_id].point for stop_id in stop_ids]
         if len(set(stop_points)) < 2:

@@ -9,14 +9,14 @@ from pydantic import BeforeValidator, Field
 from campus_guide.importing.cells import LatitudeCell, LongitudeCell, TimezoneCell
 from campus_guide.importing.csv_file import CsvRow
 
-TIME_PATTERN = re.compile(r"(\d{1,3}):([0-5]\d):([0-5]\d)")
+TIME_PATTERN = re.compile(r"(\d{1,3}):([0-5]\d)(?::([0-5]\d))?")
 
 
 def parse_time_s(text: str) -> int:
     match = TIME_PATTERN.fullmatch(text)
     if match is None:
         raise ValueError("must be a time such as 8:05:00 or 25:10:00")
-    hours, minutes, seconds = map(int, match.groups())
+    hours, minutes, seconds = map(int, match.groups(default="0"))
     return hours * 3600 + minutes * 60 + seconds
 
 
