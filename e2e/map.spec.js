@@ -79,15 +79,14 @@ test('guidance speaks every step of a real route, then shows "Arrived"', async (
     expect(spokenTexts.filter(text => stepTexts.includes(text))).toEqual(stepTexts);
 });
 
-test('Parking opens a lot on the map, also for a second time', async ({ app, page }) => {
-    await app.launch();
-    for (let visitCount = 0; visitCount < 2; visitCount++) {
-        await getButton(page, 'Parking').click();
-        await getButton(page, 'Map: East Garage').click();
-        await expect(getButton(page, 'Walk here: East Garage')).toBeVisible();
-        await getButton(page, 'Close').click();
-        await page.getByRole('tab', { name: 'Home' }).click();
-    }
+test('Parking opens a lot on the map, and Back returns to the list', async ({ app, page }) => {
+    await app.launch({ path: '/parking' });
+    await getButton(page, 'Map: East Garage').click();
+    await expect(getButton(page, 'Walk here: East Garage')).toBeVisible();
+
+    await getButton(page, 'Back').click();
+
+    await expect(getButton(page, 'Map: Elm Street Lot')).toBeVisible();
 });
 
 test('map labels neither overlap nor clip their text', async ({ app, page }) => {

@@ -36,12 +36,7 @@ export function ParkingScreen() {
                     icon="map-outline"
                     aria-label={`Map: ${lot.name}`}
                     style={styles.mapButton}
-                    onPress={() =>
-                        navigation.popTo('Tabs', {
-                            screen: 'Map',
-                            params: { parkingLotId: lot.id },
-                        })
-                    }
+                    onPress={() => navigation.navigate('ParkingLot', { parkingLotId: lot.id })}
                 />
             </ParkingLotSummary>
         </Card>

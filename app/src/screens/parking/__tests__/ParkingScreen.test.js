@@ -58,8 +58,8 @@ describe('ParkingScreen', () => {
         const { getCurrentRoute } = await renderParking();
         await pressControl('Map: Staff Lot');
         expect(getCurrentRoute()).toEqual({
-            name: 'Tabs',
-            params: { screen: 'Map', params: { parkingLotId: 'staff' } },
+            name: 'ParkingLot',
+            params: { parkingLotId: 'staff' },
         });
     });
 
