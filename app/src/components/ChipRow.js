@@ -1,15 +1,33 @@
 import PropTypes from 'prop-types';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { spacing } from '../theme/tokens';
 import { Chip } from './Chip';
 
 const valuePropType = PropTypes.oneOfType([PropTypes.string, PropTypes.number]);
 
-/** A horizontally scrolling radio group of chips. */
+/** A horizontally scrolling radio group of chips, which keeps the selected one in view. */
 export function ChipRow({ options, value, onChange, isInset = true, 'aria-label': ariaLabel }) {
+    const scrollViewRef = useRef(null);
+    const { width: windowWidth } = useWindowDimensions();
+    const isMotionReduced = useReducedMotion();
+    const [centerXByValue, setCenterXByValue] = useState({});
+    const selectedCenterX = centerXByValue[value] ?? 0;
+
+    useEffect(() => {
+        const x = Math.max(0, selectedCenterX - windowWidth / 2);
+        scrollViewRef.current.scrollTo({ x, animated: !isMotionReduced });
+    }, [selectedCenterX, windowWidth, isMotionReduced]);
+
+    function recordChipLayout(chipValue, { x, width }) {
+        setCenterXByValue(previous => ({ ...previous, [chipValue]: x + width / 2 }));
+    }
+
     return (
         <ScrollView
+            ref={scrollViewRef}
             horizontal
             showsHorizontalScrollIndicator={false}
             keyboardShouldPersistTaps="handled"
@@ -21,15 +39,19 @@ export function ChipRow({ options, value, onChange, isInset = true, 'aria-label'
                 style={[styles.row, isInset && styles.bottomGap]}
             >
                 {options.map(option => (
-                    <Chip
+                    <View
                         key={String(option.value)}
-                        role="radio"
-                        label={option.label}
-                        icon={option.icon}
-                        disabled={option.disabled}
-                        isSelected={option.value === value}
-                        onPress={() => onChange(option.value)}
-                    />
+                        onLayout={event => recordChipLayout(option.value, event.nativeEvent.layout)}
+                    >
+                        <Chip
+                            role="radio"
+                            label={option.label}
+                            icon={option.icon}
+                            disabled={option.disabled}
+                            isSelected={option.value === value}
+                            onPress={() => onChange(option.value)}
+                        />
+                    </View>
                 ))}
             </View>
         </ScrollView>

@@ -3,7 +3,7 @@ import { createContext, useCallback, useContext, useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
-import { radii, spacing, TAB_BAR_HEIGHT, typography } from '../theme/tokens';
+import { MIN_TOUCH_SIZE, radii, spacing, TAB_BAR_HEIGHT, typography } from '../theme/tokens';
 import { ModalHost } from './ModalPortal';
 
 const TOAST_DURATION_MS = 4000;
@@ -24,6 +24,7 @@ export function ToastProvider({ children }) {
             label: actionLabel,
             onPress: onActionPress,
             labelStyle: typography.bodyStrong,
+            contentStyle: styles.action,
         };
         setToast(previousToast => ({ id: (previousToast?.id ?? 0) + 1, message, action }));
         AccessibilityInfo.announceForAccessibility(message);
@@ -60,5 +61,6 @@ ToastProvider.propTypes = {
 
 const styles = StyleSheet.create({
     wrapper: { bottom: TAB_BAR_HEIGHT + spacing.md },
+    action: { minHeight: MIN_TOUCH_SIZE },
     toast: { marginHorizontal: spacing.lg, borderRadius: radii.button },
 });

@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, ScrollView } from 'react-native';
 
 import { advanceTime } from '../../../../dev/testing/interactions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { Button } from '../Button';
+import { ChipRow } from '../ChipRow';
 import { SearchField } from '../SearchField';
 import { SwitchRow } from '../SwitchRow';
 import { TextField } from '../TextField';
@@ -20,6 +21,21 @@ test('Button ignores presses while isLoading', async () => {
     fireEvent.press(screen.getByRole('button', { name: 'Send' }));
 
     expect(onPress).not.toHaveBeenCalled();
+});
+
+test('ChipRow scrolls its selected chip to the center of the 390 dp window', async () => {
+    const options = [{ value: 'harbor', label: 'Harbor Campus' }];
+    await renderScreen(
+        <ChipRow aria-label="Campus" options={options} value="harbor" onChange={jest.fn()} />,
+    );
+
+    fireEvent(screen.getByRole('radio'), 'layout', {
+        nativeEvent: { layout: { x: 400, width: 100 } },
+    });
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith(
+        expect.objectContaining({ x: 450 - 390 / 2 }),
+    );
 });
 
 test('SwitchRow toggles when its title is pressed', async () => {

@@ -31,7 +31,7 @@ export function BusesScreen() {
                 <Placeholder
                     icon="bus-outline"
                     title="No bus routes here"
-                    hint="This campus has no bus service listed. You can change campus on Home."
+                    hint="This campus has no bus service listed. Choose another campus to see its buses."
                 />
             );
         }

@@ -8,6 +8,7 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useNews } from '../../hooks/useNews';
 import { useSelectedCampusId } from '../../hooks/useSelectedCampusId';
 import { spacing } from '../../theme/tokens';
+import { CampusChip } from '../campuses/CampusChip';
 import { ArticleRow } from './ArticleRow';
 import { StoryCard } from './StoryCard';
 
@@ -23,7 +24,7 @@ export function NewsScreen() {
     }
 
     return (
-        <Screen title="News">
+        <Screen title="News" headerActions={<CampusChip />}>
             <QueryList
                 query={query}
                 subject="the news"

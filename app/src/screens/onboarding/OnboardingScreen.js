@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
 import { RoundButton } from '../../components/RoundButton';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { useAndroidBack } from '../../components/useAndroidBack';
 import { Wordmark } from '../../components/Wordmark';
 import { useSettings } from '../../hooks/useSettings';
-import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { EnableAlertsStep } from '../alerts/EnableAlertsStep';
 import { ChooseCampusStep } from './ChooseCampusStep';
 
@@ -28,10 +28,17 @@ export function OnboardingScreen() {
     return (
         <Screen>
             <View style={styles.header}>
-                {step === 'alerts' && (
+                {step === 'alerts' ? (
                     <RoundButton icon="chevron-back" aria-label="Back" onPress={showCampusStep} />
+                ) : (
+                    <Wordmark size={22} />
                 )}
-                <Wordmark size={24} />
+                <Chip
+                    label="Emergency"
+                    icon="shield-outline"
+                    iconColor="error"
+                    onPress={() => navigation.navigate('Emergency')}
+                />
             </View>
             <ScreenScrollView>
                 {step === 'campus' ? (
@@ -41,12 +48,6 @@ export function OnboardingScreen() {
                         onDone={() => updateSettings({ hasCompletedOnboarding: true })}
                     />
                 )}
-                <Button
-                    variant="danger"
-                    icon="shield-outline"
-                    label="Emergency"
-                    onPress={() => navigation.navigate('Emergency')}
-                />
             </ScreenScrollView>
         </Screen>
     );
@@ -56,8 +57,9 @@ const styles = StyleSheet.create({
     header: {
         flexDirection: 'row',
         alignItems: 'center',
-        gap: spacing.md,
-        minHeight: MIN_TOUCH_SIZE,
+        justifyContent: 'space-between',
+        flexWrap: 'wrap',
+        gap: spacing.sm,
         marginHorizontal: spacing.lg,
         marginVertical: spacing.sm,
     },

@@ -9,7 +9,6 @@ import {
     listWeekDateKeys,
     shiftDateKey,
 } from '../../lib/calendarDates';
-import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { listMeetings } from '../../lib/classMeetings';
 import { spacing } from '../../theme/tokens';
 import { DayButton } from './DayButton';
@@ -17,10 +16,11 @@ import { MeetingCard } from './MeetingCard';
 import { MeetingDots } from './MeetingDots';
 import { clockPropType, termPropType } from './propTypes';
 import { SwipeArea } from './SwipeArea';
+import { useCalendarMargin } from './useCalendarMargin';
 import { WeekNavigator } from './WeekNavigator';
 
 export function DayView({ term, clock, dateKey, onDateChange, onMeetingPress }) {
-    const isNarrowScreen = useIsNarrowScreen();
+    const marginHorizontal = useCalendarMargin();
     const { todayKey } = clock;
     const dateKeys = listWeekDateKeys(dateKey);
     const meetings = listMeetings(term, dateKey);
@@ -28,7 +28,7 @@ export function DayView({ term, clock, dateKey, onDateChange, onMeetingPress }) 
 
     return (
         <>
-            <Card style={[styles.calendar, isNarrowScreen && styles.wideCalendar]}>
+            <Card style={[styles.calendar, { marginHorizontal }]}>
                 <WeekNavigator
                     term={term}
                     dateKey={dateKey}
@@ -92,8 +92,6 @@ DayView.propTypes = {
 
 const styles = StyleSheet.create({
     calendar: { padding: 0 },
-    // Seven 44 dp day buttons do not fit between the page margins of a 320 dp screen.
-    wideCalendar: { marginHorizontal: -spacing.md },
     days: { flexDirection: 'row' },
     meetings: { gap: spacing.md },
 });

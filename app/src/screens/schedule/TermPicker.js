@@ -1,10 +1,11 @@
 import PropTypes from 'prop-types';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { ModalSheet } from '../../components/ModalSheet';
 import { RadioRow } from '../../components/RadioRow';
+import { RowGroup } from '../../components/RowGroup';
 import { formatDateKeyRange } from '../../lib/calendarDates';
 import { formatCount, joinDetails } from '../../lib/text';
 import { termPropType } from './propTypes';
@@ -35,18 +36,17 @@ export function TermPicker({ terms, selectedTerm, onSelect }) {
                 style={styles.chip}
             />
             <ModalSheet isVisible={isOpen} title="Choose a term" onClose={() => setIsOpen(false)}>
-                <View role="radiogroup" aria-label="Term">
+                <RowGroup role="radiogroup" aria-label="Term">
                     {terms.map(term => (
                         <RadioRow
                             key={term.id}
-                            isFlush
                             title={term.name}
                             subtitle={describeTerm(term)}
                             isSelected={term.id === selectedTerm.id}
                             onPress={() => selectTerm(term.id)}
                         />
                     ))}
-                </View>
+                </RowGroup>
             </ModalSheet>
         </>
     );

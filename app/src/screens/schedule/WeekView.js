@@ -11,6 +11,7 @@ import { DayColumn } from './DayColumn';
 import { HOUR_LABEL_WIDTH, HourLines } from './HourLines';
 import { clockPropType, termPropType } from './propTypes';
 import { SwipeArea } from './SwipeArea';
+import { useCalendarMargin } from './useCalendarMargin';
 import { WeekNavigator } from './WeekNavigator';
 
 // The page margins, the hour labels and the grid's right padding.
@@ -21,13 +22,15 @@ export function WeekView({ term, clock, dateKey, onDateChange, onDayPress, onMee
     const dateKeys = listVisibleDateKeys(dateKey, term.classSessions);
     const meetingsByDay = dateKeys.map(dayKey => listMeetings(term, dayKey));
     const hourRange = getHourRange(meetingsByDay.flat());
-    const columnWidth = (useWindowDimensions().width - NON_COLUMN_WIDTH) / dateKeys.length;
+    const marginHorizontal = useCalendarMargin();
+    const gridWidth = useWindowDimensions().width - 2 * marginHorizontal - NON_COLUMN_WIDTH;
+    const columnWidth = gridWidth / dateKeys.length;
     const initialDateKey = getInitialDateKey(term, todayKey);
     const canReturnToToday =
         isDateKeyInRange(todayKey, term) && !listWeekDateKeys(dateKey).includes(initialDateKey);
 
     return (
-        <Card style={styles.card}>
+        <Card style={[styles.card, { marginHorizontal }]}>
             <WeekNavigator
                 term={term}
                 dateKey={dateKey}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Placeholder } from '../../components/Placeholder';
 import { useIsLargeText } from '../../components/useIsLargeText';
+import { useIsNarrowScreen } from '../../components/useIsNarrowScreen';
 import { useTemperatureUnits } from '../../hooks/useTemperatureUnits';
 import { formatHighAndLow, formatTemperature } from '../../lib/temperature';
 import { spacing } from '../../theme/tokens';
@@ -13,6 +14,7 @@ import { WeatherPanel } from './WeatherPanel';
 import { weatherPropType } from './weatherPropTypes';
 
 export function CampusWeatherCard({ campus, weather }) {
+    const isNarrowScreen = useIsNarrowScreen();
     const units = useTemperatureUnits();
     const isLargeText = useIsLargeText();
     if (!weather) {
@@ -31,7 +33,7 @@ export function CampusWeatherCard({ campus, weather }) {
         <WeatherPanel weather={weather}>
             <View accessible style={[styles.summary, !isLargeText && styles.inlineSummary]}>
                 <View style={styles.description}>
-                    <AppText variant="heading" color="onFill">
+                    <AppText variant={isNarrowScreen ? 'cardTitle' : 'heading'} color="onFill">
                         {campus.name}
                     </AppText>
                     <AppText color="onFill">{weather.condition}</AppText>
