@@ -118,11 +118,11 @@ def test_replaced_building_resolves_through_its_alias(fetch_schedule, alias_ids,
     assert fetch_schedule()[0]["buildingId"] == expected_id
 
 
-def test_schedule_runs_five_statements_for_many_classes(client, record_queries):
+def test_schedule_runs_four_statements_for_many_classes(client, record_queries):
     create_enrolled_classes("ada", *(build_class_row(f"class-{index}") for index in range(10)))
     headers = sign_in("ada")
 
     with record_queries() as statements:
         client.get("/me/class-sessions", headers=headers)
 
-    assert len(statements) == 5
+    assert len(statements) == 4

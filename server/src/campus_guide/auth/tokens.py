@@ -2,7 +2,7 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 
 from campus_guide.auth.models import AuthSession
 from campus_guide.auth.schemas import SignInResult
@@ -11,6 +11,15 @@ from campus_guide.database import db
 from campus_guide.directory.models import Person
 
 TOKEN_LIFETIME = timedelta(days=180)
+TOKEN_OWNER = (
+    select(Person)
+    .join(AuthSession)
+    .where(
+        AuthSession.token_hash == bindparam("token_hash"),
+        AuthSession.expires_at > bindparam("current_time"),
+        Person.is_active,
+    )
+)
 
 
 def issue_token(person: Person, current_time: datetime) -> SignInResult:
@@ -25,15 +34,8 @@ def issue_token(person: Person, current_time: datetime) -> SignInResult:
 
 
 def find_token_owner(access_token: str, current_time: datetime) -> Person | None:
-    return db.session.scalar(
-        select(Person)
-        .join(AuthSession)
-        .where(
-            AuthSession.token_hash == hash_token(access_token),
-            AuthSession.expires_at > current_time,
-            Person.is_active,
-        )
-    )
+    parameters = {"token_hash": hash_token(access_token), "current_time": current_time}
+    return db.session.scalar(TOKEN_OWNER, parameters)
 
 
 def revoke_token(access_token: str) -> None:

@@ -1,7 +1,7 @@
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from datetime import time
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, func, select
 
 from campus_guide.buildings.references import BuildingSummary, find_buildings
 from campus_guide.campuses.models import Campus
@@ -14,6 +14,21 @@ from campus_guide.schedule.meeting_times import Weekday
 from campus_guide.schedule.models import ClassSession, CourseClass, Enrollment, Term
 
 CONTACT_FIELDS = ("email", "phone", "office_building_id", "office_building_name", "office_room")
+# Built once, because every signed-in launch of the app runs it.
+CLASS_SESSIONS = (
+    select(ClassSession, Term, Campus.timezone, Person)
+    .select_from(Enrollment)
+    .join(CourseClass)
+    .join(Term)
+    .join(ClassSession)
+    .join(Campus, Campus.id == ClassSession.campus_id)
+    .outerjoin(Person, (Person.id == ClassSession.instructor_id) & Person.is_active)
+    .where(
+        Enrollment.person_id == bindparam("student_id"),
+        Term.id == func.coalesce(bindparam("term_id"), Term.id),
+    )
+    .order_by(Term.start_date, ClassSession.course_code, *ClassSession.__table__.primary_key)
+)
 
 
 def list_terms() -> Sequence[Term]:
@@ -21,21 +36,9 @@ def list_terms() -> Sequence[Term]:
 
 
 def list_class_sessions(student_id: str, term_id: str | None) -> list[schemas.ClassSession]:
-    statement = (
-        select(ClassSession, Term, Campus.timezone)
-        .select_from(Enrollment)
-        .join(CourseClass)
-        .join(Term)
-        .join(ClassSession)
-        .join(Campus, Campus.id == ClassSession.campus_id)
-        .where(Enrollment.person_id == student_id)
-        .order_by(Term.start_date, ClassSession.course_code, *ClassSession.__table__.primary_key)
-    )
-    if term_id is not None:
-        statement = statement.where(Term.id == term_id)
-    rows = db.session.execute(statement).all()
+    rows = db.session.execute(CLASS_SESSIONS, {"student_id": student_id, "term_id": term_id}).all()
     building_by_id = find_buildings(class_session.building_id for class_session, *_ in rows)
-    instructor_by_id = _find_instructors(class_session.instructor_id for class_session, *_ in rows)
+    instructor_by_id = _build_instructor_profiles([person for *_, person in rows if person])
     return [
         _serialize_class_session(
             class_session,
@@ -44,14 +47,12 @@ def list_class_sessions(student_id: str, term_id: str | None) -> list[schemas.Cl
             building_by_id.get(class_session.building_id),
             instructor_by_id.get(class_session.instructor_id),
         )
-        for class_session, term, timezone in rows
+        for class_session, term, timezone, _ in rows
     ]
 
 
-def _find_instructors(person_ids: Iterable[str | None]) -> dict[str | None, PersonProfile]:
-    """Return the active instructors by id. One who opted out is named without contact details."""
-    statement = select(Person).where(Person.id.in_(set(person_ids) - {None}), Person.is_active)
-    people = db.session.scalars(statement).all()
+def _build_instructor_profiles(people: Sequence[Person]) -> dict[str | None, PersonProfile]:
+    """Return the profiles by id. An instructor who opted out is named without contact details."""
     return {
         person.id: (
             profile.model_copy(update=dict.fromkeys(CONTACT_FIELDS))

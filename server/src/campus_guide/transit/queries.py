@@ -1,10 +1,9 @@
-"""Reads routes and stops, and the vehicles and arrivals that the worker stored."""
+"""Reads routes and stops, and the vehicles that the worker stored."""
 
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 
-from sqlalchemy import Select, select
-from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy import select
 from sqlalchemy.orm import undefer_group
 
 from campus_guide.database import db
@@ -12,10 +11,9 @@ from campus_guide.errors import ApiError
 from campus_guide.records import filter_by_campus, get_record
 from campus_guide.transit import schemas
 from campus_guide.transit.feed_status import find_feed_delays
-from campus_guide.transit.models import Arrival, BusRoute, BusStop, Vehicle
+from campus_guide.transit.models import BusRoute, BusStop, Vehicle
 
 MAX_VEHICLE_AGE = timedelta(minutes=10)
-STOP_ARRIVAL_COUNT = 3
 
 
 class FeedUnavailableError(ApiError):
@@ -67,52 +65,4 @@ def list_vehicles(
             is_feed_delayed=feed_delays.get(vehicle.campus_id, False),
         )
         for vehicle in vehicles
-    ]
-
-
-def list_stop_arrivals(
-    bus_stop: BusStop, route_id: str | None, current_time: datetime
-) -> list[schemas.Arrival]:
-    statement = select(Arrival).filter_by(stop_id=bus_stop.id)
-    if route_id is not None:
-        statement = statement.filter_by(route_id=route_id)
-    statement = statement.order_by(Arrival.arrives_at, Arrival.vehicle_id)
-    return _read_arrivals(statement.limit(STOP_ARRIVAL_COUNT), bus_stop.campus_id, current_time)
-
-
-def list_route_arrivals(bus_route: BusRoute, current_time: datetime) -> list[schemas.Arrival]:
-    statement = (
-        select(Arrival)
-        .filter_by(route_id=bus_route.id)
-        .ext(distinct_on(Arrival.stop_id))
-        .order_by(Arrival.stop_id, Arrival.arrives_at)
-    )
-    arrivals = _read_arrivals(statement, bus_route.campus_id, current_time)
-    arrival_by_stop = {arrival.stop_id: arrival for arrival in arrivals}
-    return [arrival_by_stop[key] for key in bus_route.stop_ids if key in arrival_by_stop]
-
-
-def _read_arrivals(
-    statement: Select[Arrival], campus_id: str, current_time: datetime
-) -> list[schemas.Arrival]:
-    is_feed_delayed = find_feed_delays(current_time).get(campus_id, False)
-    rows = db.session.execute(
-        statement.add_columns(Vehicle.updated_at).where(
-            Vehicle.id == Arrival.vehicle_id, Vehicle.updated_at > current_time - MAX_VEHICLE_AGE
-        )
-    ).all()
-    if not rows and is_feed_delayed:
-        raise FeedUnavailableError
-    return [
-        schemas.Arrival(
-            stop_id=arrival.stop_id,
-            route_id=arrival.route_id,
-            vehicle_id=arrival.vehicle_id,
-            eta_minutes=max(round((arrival.arrives_at - current_time) / timedelta(minutes=1)), 0),
-            arrives_at=arrival.arrives_at,
-            departs_at=arrival.departs_at,
-            predicted_at=predicted_at,
-            is_feed_delayed=is_feed_delayed,
-        )
-        for arrival, predicted_at in rows
     ]

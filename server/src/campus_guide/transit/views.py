@@ -3,7 +3,7 @@ from datetime import UTC, datetime
 from apiflask import APIBlueprint
 
 from campus_guide.api_model import CampusFilter
-from campus_guide.transit import queries
+from campus_guide.transit import arrival_queries, queries
 from campus_guide.transit.schemas import (
     ArrivalList,
     BusRouteFilter,
@@ -13,7 +13,7 @@ from campus_guide.transit.schemas import (
 )
 from campus_guide.web.response_cache import cache_response
 
-LIVE_CACHE_TTL_S = 1
+LIVE_CACHE_TTL_S = 2
 
 # The `path` converter is needed because a GTFS id may contain a slash.
 blueprint = APIBlueprint("transit", __name__)
@@ -61,7 +61,7 @@ def list_route_vehicles(route_id: str) -> VehicleList:
 def list_route_arrivals(route_id: str) -> ArrivalList:
     """List the next arrival at each stop of a route, in stop order."""
     bus_route = queries.get_bus_route(route_id)
-    return ArrivalList(queries.list_route_arrivals(bus_route, datetime.now(UTC)))
+    return ArrivalList(arrival_queries.list_route_arrivals(bus_route, datetime.now(UTC)))
 
 
 @blueprint.get("/stops/<path:stop_id>/arrivals")
@@ -70,5 +70,5 @@ def list_route_arrivals(route_id: str) -> ArrivalList:
 @blueprint.output(ArrivalList)
 def list_stop_arrivals(stop_id: str, query_data: BusRouteFilter) -> ArrivalList:
     """List up to three arrivals at a stop, soonest first."""
-    bus_stop = queries.get_bus_stop(stop_id)
-    return ArrivalList(queries.list_stop_arrivals(bus_stop, query_data.route_id, datetime.now(UTC)))
+    arrivals = arrival_queries.list_stop_arrivals(stop_id, query_data.route_id, datetime.now(UTC))
+    return ArrivalList(arrivals)
