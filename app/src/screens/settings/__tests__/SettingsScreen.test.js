@@ -46,7 +46,7 @@ test.each([1, 2])(
 test('SettingsScreen stores the step-free preference', async () => {
     await renderSettings();
 
-    fireEvent(screen.getByRole('switch', { name: 'Step-free routes' }), 'valueChange', true);
+    fireEvent(screen.getByLabelText('Step-free routes'), 'valueChange', true);
 
     expect(useMapPreferenceStore.getState().isStepFree).toBe(true);
 });
