@@ -108,7 +108,14 @@ module.exports = defineConfig([
         languageOptions: { globals: globals.jest },
     },
     {
-        files: ['**/*.config.js', 'dev/metroConfig.js', 'e2e/**', 'scripts/**', 'server/**'],
+        files: [
+            '**/*.config.js',
+            'app/createMetroConfig.js',
+            'dev/metroConfig.js',
+            'e2e/**',
+            'scripts/**',
+            'server/**',
+        ],
         languageOptions: { globals: globals.node },
     },
 ]);
