@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import { COMPACT_MAX_FONT_SCALE, typography } from '../theme/tokens';
 import { useThemeColor } from '../theme/useAppTheme';
@@ -18,7 +18,7 @@ export function AppText({ variant = 'body', color, style, ...textProps }) {
             maxFontSizeMultiplier={
                 LARGE_VARIANTS.includes(variant) ? COMPACT_MAX_FONT_SCALE : MAX_FONT_SCALE
             }
-            style={[typography[variant], { color: textColor }, style]}
+            style={[styles[variant], { color: textColor }, style]}
             {...textProps}
         />
     );
@@ -29,3 +29,5 @@ AppText.propTypes = {
     color: PropTypes.string,
     style: stylePropType,
 };
+
+const styles = StyleSheet.create(typography);

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { isFixUsable } from '../lib/locationFixes';
 import { useIsAppActive } from './useIsAppActive';
-import { useIsScreenFocused } from './useIsScreenFocused';
+import { useDeferredScreenFocus } from './useDeferredScreenFocus';
 import { useLocationPermission } from './useLocationPermission';
 import { useServices } from './useServices';
 
@@ -16,7 +16,7 @@ const UNAVAILABLE = { fix: null, isUnavailable: true };
 export function useUserLocation({ onFix } = {}) {
     const { location } = useServices();
     const { isGranted } = useLocationPermission();
-    const isScreenFocused = useIsScreenFocused();
+    const isScreenFocused = useDeferredScreenFocus();
     const isAppActive = useIsAppActive();
     const [state, setState] = useState(SEARCHING);
     const [attemptCount, setAttemptCount] = useState(0);

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -24,7 +25,7 @@ const MAX_COLUMN_COUNT = 5;
 // The width of the longest label at a font scale of 1.
 const LABEL_WIDTH = 61;
 
-export function FeatureTiles() {
+export const FeatureTiles = memo(function FeatureTiles() {
     const navigation = useNavigation();
     const { width: windowWidth, fontScale } = useWindowDimensions();
     const fittingColumnCount = Math.floor((windowWidth - spacing.md) / (LABEL_WIDTH * fontScale));
@@ -47,7 +48,7 @@ export function FeatureTiles() {
             ))}
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     grid: {

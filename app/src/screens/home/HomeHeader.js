@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useIsLargeText } from '../../components/useIsLargeText';
@@ -9,7 +10,7 @@ import { EmergencyButton } from '../emergency/EmergencyButton';
 
 const MIN_CHIP_ICON_WIDTH = 390;
 
-export function HomeHeader() {
+export const HomeHeader = memo(function HomeHeader() {
     const { width: windowWidth } = useWindowDimensions();
     const isNarrowScreen = useIsNarrowScreen();
     const isSingleRow = !useIsLargeText() && !isNarrowScreen;
@@ -33,7 +34,7 @@ export function HomeHeader() {
             {!isSingleRow && <View style={styles.row}>{campusChip}</View>}
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     header: {

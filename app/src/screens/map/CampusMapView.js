@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCampusCamera } from '../../hooks/useCampusCamera';
 import { useAppTheme } from '../../theme/useAppTheme';
@@ -13,10 +14,12 @@ export function CampusMapView({ campusId, camera, ...contentProps }) {
     const { colors } = useAppTheme();
     const campusCamera = useCampusCamera(campusId);
     const activeCamera = camera ?? campusCamera;
+    // The map is slow to mount, so the screen's controls and sheet are drawn first.
+    const isMapMounted = useDeferredValue(true, false);
 
     return (
         <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.map.land }]}>
-            {activeCamera && (
+            {isMapMounted && activeCamera && (
                 <CampusMapContent campusId={campusId} camera={activeCamera} {...contentProps} />
             )}
         </View>

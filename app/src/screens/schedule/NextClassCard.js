@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import { CardSkeleton } from '../../components/CardSkeleton';
 import { QueryContent } from '../../components/QueryContent';
 import { useAuthSession } from '../../hooks/useAuthSession';
@@ -10,6 +12,10 @@ function StudentNextClass() {
     const { isSignedIn } = useAuthSession();
     const query = useSchedule();
     const currentTime = useCurrentTime();
+    const meeting = useMemo(
+        () => findNextMeeting(query.data ?? [], currentTime),
+        [query.data, currentTime],
+    );
     if (!isSignedIn && !query.data) {
         return null;
     }
@@ -22,10 +28,7 @@ function StudentNextClass() {
             hasStatusBar={false}
             skeleton={<CardSkeleton count={1} height={128} />}
         >
-            {terms => {
-                const meeting = findNextMeeting(terms, currentTime);
-                return meeting && <NextMeetingCard meeting={meeting} currentTime={currentTime} />;
-            }}
+            {() => meeting && <NextMeetingCard meeting={meeting} currentTime={currentTime} />}
         </QueryContent>
     );
 }
