@@ -118,4 +118,9 @@ module.exports = defineConfig([
         ],
         languageOptions: { globals: globals.node },
     },
+    {
+        // Valhalla is installed only by those who run the routing benchmark.
+        files: ['server/benchmarks/valhalla/**'],
+        rules: { 'import/no-unresolved': ['error', { ignore: ['^@valhallajs/'] }] },
+    },
 ]);
