@@ -14,7 +14,7 @@ module.exports = {
             entry: ['dev/**/__tests__/*.test.js', 'e2e/*.js', 'e2e/scenarios/*.js', 'scripts/*'],
             ignoreDependencies: ['@babel/core', 'babel-preset-expo'],
         },
-        app: { entry: ['**/__tests__/**/*.test.js'] },
+        app: { entry: ['metro.config.js', '**/__tests__/**/*.test.js'] },
         // campus-guide-app is listed so that Expo links the app's native modules.
         'dev/phone': { entry: ['metro.config.js'], ignoreDependencies: ['campus-guide-app'] },
         'dev/web': { entry: ['metro.config.js'] },

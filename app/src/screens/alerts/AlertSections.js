@@ -3,11 +3,14 @@ import PropTypes from 'prop-types';
 import { Placeholder } from '../../components/Placeholder';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionHeader } from '../../components/SectionHeader';
+import { useStagedItems } from '../../components/useStagedItems';
 import { useSelectedCampusId } from '../../hooks/useSelectedCampusId';
 import { rankAlerts } from '../../lib/alertRanking';
 import { selectActiveAlerts, selectAlertHistory } from '../../lib/alertStatus';
 import { alertPropType } from './alertPropType';
 import { AlertRow } from './AlertRow';
+
+const INITIAL_ROW_COUNT = 6;
 
 const NO_ACTIVE_ALERTS = {
     icon: 'shield-checkmark-outline',
@@ -25,6 +28,11 @@ const NO_HISTORY = { icon: 'time-outline', tone: 'neutral', title: 'Nothing in t
 /** The active alerts and the history. isStale is true when the last refresh failed. */
 export function AlertSections({ alerts, currentTime, isStale }) {
     const campusId = useSelectedCampusId();
+    const activeAlerts = useStagedItems(
+        rankAlerts(selectActiveAlerts(alerts, currentTime), campusId),
+        INITIAL_ROW_COUNT,
+    );
+    const pastAlerts = useStagedItems(selectAlertHistory(alerts, currentTime), INITIAL_ROW_COUNT);
 
     function renderRows(sectionAlerts, testID, placeholderProps) {
         if (sectionAlerts.length === 0) return <Placeholder isCompact {...placeholderProps} />;
@@ -37,7 +45,6 @@ export function AlertSections({ alerts, currentTime, isStale }) {
         );
     }
 
-    const activeAlerts = rankAlerts(selectActiveAlerts(alerts, currentTime), campusId);
     return (
         <>
             <SectionHeader title="Active" />
@@ -47,7 +54,7 @@ export function AlertSections({ alerts, currentTime, isStale }) {
                 isStale ? NO_SAVED_ALERTS : NO_ACTIVE_ALERTS,
             )}
             <SectionHeader title="History" />
-            {renderRows(selectAlertHistory(alerts, currentTime), 'alert-history', NO_HISTORY)}
+            {renderRows(pastAlerts, 'alert-history', NO_HISTORY)}
         </>
     );
 }

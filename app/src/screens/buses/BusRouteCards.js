@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { useIsLargeText } from '../../components/useIsLargeText';
+import { useStagedItems } from '../../components/useStagedItems';
 import { useVehicles } from '../../hooks/useLiveBuses';
 import { getLiveStatus } from '../../lib/busStatus';
 import { spacing } from '../../theme/tokens';
@@ -13,6 +14,8 @@ import { BusRouteBadge } from './BusRouteBadge';
 import { BusRouteThumbnail } from './BusRouteThumbnail';
 import { LiveStatusLine } from './LiveStatusLine';
 
+const INITIAL_CARD_COUNT = 7;
+
 /** A card for each route, those with a bus on the road first. */
 export function BusRouteCards({ busRoutes }) {
     const navigation = useNavigation();
@@ -20,6 +23,10 @@ export function BusRouteCards({ busRoutes }) {
     const vehicleState = useVehicles(busRoutes);
     const listVehicles = ({ id }) => vehicleState.vehicles?.filter(({ routeId }) => routeId === id);
     const isRunning = busRoute => listVehicles(busRoute)?.length > 0;
+    const shownBusRoutes = useStagedItems(
+        [...busRoutes.filter(isRunning), ...busRoutes.filter(item => !isRunning(item))],
+        INITIAL_CARD_COUNT,
+    );
 
     function renderCard(busRoute) {
         const vehicles = listVehicles(busRoute);
@@ -47,9 +54,7 @@ export function BusRouteCards({ busRoutes }) {
         );
     }
 
-    return [...busRoutes.filter(isRunning), ...busRoutes.filter(item => !isRunning(item))].map(
-        renderCard,
-    );
+    return shownBusRoutes.map(renderCard);
 }
 
 BusRouteCards.propTypes = {

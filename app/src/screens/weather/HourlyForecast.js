@@ -2,6 +2,7 @@ import PropTypes from 'prop-types';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { useStagedItems } from '../../components/useStagedItems';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useTemperatureUnits } from '../../hooks/useTemperatureUnits';
 import { formatHour } from '../../lib/dateTime';
@@ -12,10 +13,15 @@ import { useAppTheme } from '../../theme/useAppTheme';
 import { WeatherIcon } from './WeatherIcon';
 import { forecastHourPropType } from './weatherPropTypes';
 
+const INITIAL_HOUR_COUNT = 7;
+
 export function HourlyForecast({ hourlyForecast, timeZone }) {
     const { colors } = useAppTheme();
     const units = useTemperatureUnits();
-    const hours = selectUpcomingHours(hourlyForecast, useCurrentTime());
+    const hours = useStagedItems(
+        selectUpcomingHours(hourlyForecast, useCurrentTime()),
+        INITIAL_HOUR_COUNT,
+    );
     if (hours.length === 0) {
         return null;
     }
