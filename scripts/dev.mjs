@@ -19,7 +19,7 @@ function findLanAddress() {
 }
 
 if (!fs.existsSync(PYTHON_PATH)) {
-    console.error("server/.venv does not exist: run 'poetry -C server install --compile' first");
+    console.error("server/.venv does not exist: run 'poetry install --compile' in server/ first");
     process.exit(1);
 }
 
